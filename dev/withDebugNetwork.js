@@ -1,0 +1,21 @@
+const path = require("node:path");
+const { AndroidConfig, withDangerousMod } = require("expo/config-plugins");
+
+/**
+ * The main Android manifest blocks INTERNET, but a debug build needs it to reach the bundler.
+ * The debug manifest outranks the main one and is never part of a release.
+ *
+ * @type {import("expo/config-plugins").ConfigPlugin}
+ */
+module.exports = (config) =>
+  withDangerousMod(config, [
+    "android",
+    async (project) => {
+      const root = project.modRequest.platformProjectRoot;
+      const file = path.join(root, "app/src/debug/AndroidManifest.xml");
+      const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(file);
+      AndroidConfig.Permissions.ensurePermission(manifest, "android.permission.INTERNET");
+      await AndroidConfig.Manifest.writeAndroidManifestAsync(file, manifest);
+      return project;
+    },
+  ]);

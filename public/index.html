@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#EAE6DB" />
+    <title>Andén</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        overflow: hidden;
+        background: light-dark(#eae6db, #1c1917);
+      }
+      #root {
+        display: flex;
+      }
+      #announcements {
+        position: absolute;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#3b352b, #d6d3d1);
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Andén needs JavaScript. Andén necesita JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcements" role="log" aria-live="polite"></div>
+  </body>
+</html>

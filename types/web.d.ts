@@ -1,0 +1,15 @@
+import "react-native";
+
+// Props that react-native-web passes to the DOM and that phones ignore.
+declare module "react-native" {
+  interface TextProps {
+    lang?: string;
+    "aria-level"?: number;
+  }
+  interface ViewProps {
+    lang?: string;
+    "aria-current"?: "page" | "step" | boolean;
+    onKeyDown?: (event: React.KeyboardEvent) => void;
+    onMouseDown?: (event: React.MouseEvent) => void;
+  }
+}
