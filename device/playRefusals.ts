@@ -1,0 +1,2 @@
+/** Only a browser can refuse to play. */
+export function onPlayRefused(_listener: () => void): void {}

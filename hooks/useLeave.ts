@@ -1,0 +1,12 @@
+import { type Href, useNavigation, useRouter } from "expo-router";
+
+/** Goes back, or to `parent` when the screen was opened directly. A second tap does nothing. */
+export function useLeave(parent: Href): () => void {
+  const router = useRouter();
+  const navigation = useNavigation();
+  return () => {
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace(parent, { withAnchor: true });
+  };
+}
