@@ -1,0 +1,30 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { hide as hideSplash } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect } from "react";
+
+import { Box } from "@/components/ui/Box";
+import { usePreferences } from "@/contexts/PreferencesContext";
+
+import { Notices } from "./Notices";
+import { ToastView } from "./ToastView";
+
+/** What surrounds every screen: the stack, the status bar, notices and toasts. */
+export function AppFrame(): ReactNode {
+  const { dark, colours } = usePreferences();
+  const base = dark ? DarkTheme : DefaultTheme;
+
+  useEffect(() => hideSplash(), []);
+
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colours.page } }}>
+      <StatusBar style={dark ? "light" : "dark"} />
+      <Box grow fill="page">
+        <Notices>
+          <Stack screenOptions={{ headerShown: false }} />
+        </Notices>
+        <ToastView />
+      </Box>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,19 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Message } from "@/components/ui/Message";
+import { Screen } from "@/components/ui/Screen";
+import { usePreferences } from "@/contexts/PreferencesContext";
+
+export function NotFound(): ReactNode {
+  const { strings } = usePreferences();
+  const router = useRouter();
+  return (
+    <Screen title={strings.notFound.heading} backTo="/" column>
+      <Message icon="signpost" title={strings.notFound.title} text={strings.notFound.text}>
+        <Button label={strings.goHome} onPress={() => router.replace("/")} />
+      </Message>
+    </Screen>
+  );
+}

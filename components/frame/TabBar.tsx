@@ -1,0 +1,93 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Box } from "@/components/ui/Box";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { GAP, RADIUS } from "@/constants/layout";
+import { TABS } from "@/constants/places";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { useLayout } from "@/hooks/useLayout";
+
+import { Wordmark } from "./Wordmark";
+
+export const CAPSULE_CLEARANCE = 72;
+
+/** The web's tab bar: a floating capsule, or a side rail on a large screen. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { strings } = usePreferences();
+  const { rail, largeText } = useLayout();
+
+  const tabs = TABS.map(({ route, title, icon, selectedIcon }, index) => {
+    const selected = state.index === index;
+    const tone = selected ? "accent" : "muted";
+    const open = (): void => {
+      // A stack hears this and returns to its first screen when its own tab is pressed again.
+      navigation.emit({
+        type: "tabPress",
+        target: state.routes[index].key,
+        canPreventDefault: true,
+      });
+      if (!selected) navigation.navigate(route);
+    };
+    return (
+      <Touchable
+        key={route}
+        role="tab"
+        aria-selected={selected}
+        aria-label={strings.tabs[title]}
+        row={rail}
+        fill={selected ? (rail ? "card" : "page") : undefined}
+        onPress={open}
+        style={rail ? styles.railTab : styles.capsuleTab}
+      >
+        <Icon name={selected ? selectedIcon : icon} tone={tone} size={22} />
+        {(rail || !largeText) && (
+          <Text size={rail ? "body" : "caption"} tone={tone} strong={selected}>
+            {strings.tabs[title]}
+          </Text>
+        )}
+      </Touchable>
+    );
+  });
+
+  return rail ? (
+    <Box role="navigation" style={styles.rail}>
+      <Box style={styles.wordmark}>
+        <Wordmark />
+      </Box>
+      <Box role="tablist" gap={4}>
+        {tabs}
+      </Box>
+    </Box>
+  ) : (
+    <Box role="navigation" style={[styles.dock, { bottom: insets.bottom + GAP }]}>
+      <Box role="tablist" row fill="card" outline="hairline" style={styles.capsule}>
+        {tabs}
+      </Box>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { width: 212, paddingLeft: 20, paddingTop: 20, gap: 20 },
+  wordmark: { paddingHorizontal: 16 },
+  railTab: { gap: GAP, paddingHorizontal: 16, minHeight: 48, borderRadius: RADIUS.pill },
+  dock: {
+    position: "absolute",
+    left: 10,
+    right: 10,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  capsule: { width: "100%", maxWidth: 480, padding: 4, borderWidth: 1, borderRadius: RADIUS.pill },
+  capsuleTab: {
+    flex: 1,
+    minHeight: 52,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,49 @@
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Appear } from "@/components/ui/Appear";
+import { Box } from "@/components/ui/Box";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { RADIUS } from "@/constants/layout";
+import { useShownToast } from "@/contexts/ToastContext";
+import { announce } from "@/device/announce";
+
+export function ToastView(): ReactNode {
+  const toast = useShownToast();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (toast) announce(toast.text);
+  }, [toast]);
+
+  return (
+    toast && (
+      <Appear key={toast.text} spring style={[styles.anchor, { top: top + 12 }]}>
+        <Box row gap={8} fill="ink" style={styles.toast}>
+          <Icon name={toast.icon} tone="page" size={22} />
+          <Text size="small" strong tone="page">
+            {toast.text}
+          </Text>
+        </Box>
+      </Appear>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: "absolute",
+    left: 52,
+    right: 52,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
+  toast: {
+    maxWidth: "100%",
+    borderRadius: RADIUS.sheet,
+    paddingHorizontal: 18,
+    paddingVertical: 12,
+  },
+});

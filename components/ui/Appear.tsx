@@ -1,0 +1,30 @@
+import { type ReactNode, useEffect } from "react";
+import type { ViewProps } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from "react-native-reanimated";
+
+import { FADE_MILLISECONDS } from "@/constants/layout";
+
+/** Fades in, or springs in for a result. Reanimated skips both when motion is reduced. */
+export function Appear({ spring, style, ...props }: ViewProps & { spring?: boolean }): ReactNode {
+  const shown = useSharedValue(0);
+
+  useEffect(() => {
+    shown.set(
+      spring
+        ? withSpring(1, { duration: 450, dampingRatio: 0.6 })
+        : withTiming(1, { duration: FADE_MILLISECONDS })
+    );
+  }, [shown, spring]);
+
+  const motion = useAnimatedStyle(() =>
+    spring
+      ? { transform: [{ scale: 0.92 + 0.08 * shown.get() }] }
+      : { opacity: 0.3 + 0.7 * shown.get() }
+  );
+  return <Animated.View style={[style, motion]} {...props} />;
+}

@@ -1,0 +1,57 @@
+import { chunk } from "es-toolkit/array";
+import { Children, Fragment, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { RADIUS } from "@/constants/layout";
+import { useLayout } from "@/hooks/useLayout";
+
+import { Box, Hairline } from "./Box";
+import { Panes } from "./Grid";
+import { Label } from "./Text";
+
+type SectionProps = { label: string; aside?: ReactNode; children: ReactNode };
+
+export function Section({ label, aside, children }: SectionProps): ReactNode {
+  return (
+    <Box>
+      <Box spread wrap gap={4} style={styles.heading}>
+        <Label role="heading" aria-level={2}>
+          {label}
+        </Label>
+        {aside}
+      </Box>
+      {children}
+    </Box>
+  );
+}
+
+/** Rows on one card, with a hairline between each two. */
+export function Group({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Box fill="card" style={styles.group}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Hairline />}
+          {row}
+        </Fragment>
+      ))}
+    </Box>
+  );
+}
+
+/** A long group, in two columns on a wide screen. */
+export function SplitGroup({ children }: { children: ReactNode[] }): ReactNode {
+  const columns = useLayout().wide ? 2 : 1;
+  return (
+    <Panes>
+      {chunk(children, Math.ceil(children.length / columns)).map((rows, index) => (
+        <Group key={index}>{rows}</Group>
+      ))}
+    </Panes>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: 38, paddingHorizontal: 4 },
+  group: { borderRadius: RADIUS.card, overflow: "hidden" },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { IconName } from "@/constants/icons";
+import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/layout";
+import type { Colour } from "@/constants/palette";
+import { useLayout } from "@/hooks/useLayout";
+import type { Language } from "@/types/content";
+
+import { Box } from "./Box";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Props = {
+  title: string;
+  lang?: Language;
+  detail?: string;
+  /** Drawn on a tinted square at the start of the row. */
+  emblem?: ReactNode;
+  /** Replaces the chevron. */
+  status?: ReactNode;
+  children?: ReactNode;
+  onPress: () => void;
+};
+
+export function Row({ title, lang, detail, emblem, status, children, onPress }: Props): ReactNode {
+  const { largeText } = useLayout();
+  return (
+    <Touchable row gap={GAP} onPress={onPress} accessibilityLanguage={lang} style={styles.row}>
+      {emblem && !largeText && (
+        <Box centred fill="accentWash" style={styles.emblem}>
+          {emblem}
+        </Box>
+      )}
+      <Box grow>
+        <Text lang={lang}>{title}</Text>
+        {detail !== undefined && (
+          <Text size="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+        {children}
+        {largeText && status}
+      </Box>
+      {(!largeText && status) || <Icon name="chevronRight" tone="muted" size={22} />}
+    </Touchable>
+  );
+}
+
+type MarkProps = { icon: IconName; label: string; tone?: Colour };
+
+/** An icon that carries meaning of its own, and so is read out. */
+export function StatusMark({ icon, label, tone = "correct" }: MarkProps): ReactNode {
+  return (
+    <Box accessible role="img" aria-label={label}>
+      <Icon name={icon} tone={tone} size={22} />
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 16, paddingVertical: 12 },
+  emblem: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADIUS.tile },
+});

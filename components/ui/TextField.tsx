@@ -1,0 +1,46 @@
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { RADIUS } from "@/constants/layout";
+import type { TextSize } from "@/constants/typeScale";
+import { usePreferences } from "@/contexts/PreferencesContext";
+
+import { typeStyle } from "./Text";
+
+type Props = TextInputProps & { size: TextSize; ref?: Ref<TextInput> };
+
+/** A field that leaves spelling to the learner: no capitals, corrections or suggestions. */
+export function TextField({ size, style, ...props }: Props): ReactNode {
+  const { colours } = usePreferences();
+  // A line height pushes the text of an iOS field off centre.
+  const { fontFamily, fontSize } = typeStyle(size);
+  return (
+    <TextInput
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      importantForAutofill="no"
+      disableFullscreenUI
+      maxFontSizeMultiplier={1.5}
+      placeholderTextColor={colours.muted}
+      selectionColor={colours.accent}
+      style={[
+        styles.field,
+        {
+          fontFamily,
+          fontSize,
+          color: colours.ink,
+          backgroundColor: colours.card,
+          outlineColor: colours.accent,
+        },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { borderRadius: RADIUS.card, paddingHorizontal: 16, paddingVertical: 15 },
+});
