@@ -1,0 +1,148 @@
+import { type ReactNode, useState } from "react";
+
+import { SoundHint } from "@/components/audio/SoundHint";
+import { ActionCard } from "@/components/ui/ActionCard";
+import { Box, Card } from "@/components/ui/Box";
+import { Button, ButtonRow } from "@/components/ui/Button";
+import { Section } from "@/components/ui/Group";
+import type { HeaderProps } from "@/components/ui/Header";
+import { Icon } from "@/components/ui/Icon";
+import { Option } from "@/components/ui/Option";
+import { Screen } from "@/components/ui/Screen";
+import { Label, Text } from "@/components/ui/Text";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import type { AttemptControl } from "@/hooks/useAttempt";
+import { useKeys } from "@/hooks/useKeys";
+import { useLayout } from "@/hooks/useLayout";
+import type { Player } from "@/hooks/usePlayer";
+import { optionOrders } from "@/rules/listening";
+import type { ListeningExercise } from "@/types/content";
+
+import { PlayerCard } from "./PlayerCard";
+
+type Props = {
+  header: HeaderProps;
+  exercise: ListeningExercise;
+  player: Player;
+  control: AttemptControl;
+  onSubmit: () => void;
+};
+
+export function ListeningQuestions({
+  header,
+  exercise,
+  player,
+  control,
+  onSubmit,
+}: Props): ReactNode {
+  const { strings, language } = usePreferences();
+  const { wide } = useLayout();
+  const { questions } = exercise;
+  const { answers, seed, readTranscript } = control.attempt;
+  const unanswered = questions.findIndex(({ id }) => answers[id] === undefined);
+  const [position, setPosition] = useState(unanswered === -1 ? questions.length - 1 : unanswered);
+  const question = questions[position];
+  const order = optionOrders(exercise, seed)[position];
+
+  function mainAction(): { label: string; onPress: () => void } {
+    if (position < questions.length - 1)
+      return { label: strings.next, onPress: () => setPosition(position + 1) };
+    if (unanswered === -1 || unanswered === position)
+      return { label: strings.listening.submit, onPress: onSubmit };
+    return {
+      label: strings.listening.answerQuestion(unanswered + 1),
+      onPress: () => setPosition(unanswered),
+    };
+  }
+  const main = mainAction();
+  const blocked = position === questions.length - 1 && unanswered === position;
+
+  useKeys((key) => {
+    if (key === "Enter") return !blocked && main.onPress;
+    const option = order[Number(key) - 1];
+    return option !== undefined && (() => control.choose(question.id, option));
+  });
+
+  const wayOut = !readTranscript && (
+    <Box gap={8}>
+      <Text size="small" tone="muted">
+        {strings.listening.readInstead}
+      </Text>
+      <Button
+        look="onCard"
+        label={strings.listening.showTranscript}
+        onPress={control.openTranscript}
+      />
+    </Box>
+  );
+
+  const notes = readTranscript ? (
+    <Section label={strings.listening.transcript}>
+      <Card>
+        <Text lang="es">{exercise.transcript.map(({ es }) => es).join(" ")}</Text>
+      </Card>
+    </Section>
+  ) : (
+    <Box gap={4}>
+      <Text size="small" tone="muted" italic centred>
+        {exercise.setting[language]}
+      </Text>
+      <Box row centred gap={4}>
+        <Icon name="lock" tone="muted" size={15} />
+        <Text size="caption" tone="muted">
+          {strings.listening.transcriptLocked}
+        </Text>
+      </Box>
+      <SoundHint />
+    </Box>
+  );
+
+  return (
+    <Screen
+      {...header}
+      phase={position}
+      page={position}
+      companion={
+        <>
+          <PlayerCard timing={exercise} player={player} wayOut={wayOut} />
+          {wide && notes}
+        </>
+      }
+      footer={
+        <ActionCard>
+          <ButtonRow>
+            <Button
+              look="onCard"
+              label={strings.previous}
+              disabled={position === 0}
+              onPress={() => setPosition(position - 1)}
+            />
+            <Button {...main} disabled={blocked} />
+          </ButtonRow>
+        </ActionCard>
+      }
+    >
+      <Box gap={4} style={{ marginTop: wide ? 0 : 6 }}>
+        <Label>{strings.listening.questionOf(position + 1, questions.length)}</Label>
+        <Text role="heading" aria-level={2} size="title" strong lang="es">
+          {question.prompt}
+        </Text>
+      </Box>
+      <Box role="radiogroup" aria-label={question.prompt} lang="es" gap={10}>
+        {order.map((option, place) => (
+          <Option
+            key={option}
+            role="radio"
+            aria-checked={answers[question.id] === option}
+            text={question.options[option]}
+            lang="es"
+            shortcut={place + 1}
+            state={answers[question.id] === option ? "chosen" : "plain"}
+            onPress={() => control.choose(question.id, option)}
+          />
+        ))}
+      </Box>
+      {!wide && notes}
+    </Screen>
+  );
+}

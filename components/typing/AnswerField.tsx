@@ -1,0 +1,112 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { StyleSheet, TextInput } from "react-native";
+
+import { Box } from "@/components/ui/Box";
+import { Text } from "@/components/ui/Text";
+import { TextField } from "@/components/ui/TextField";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADIUS } from "@/constants/layout";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { haptic } from "@/device/haptics";
+import { LONGEST_ANSWER, type Verdict } from "@/rules/verdict";
+
+const ACCENTED_VOWELS = ["á", "é", "í", "ó", "ú"];
+
+export type AnswerFieldHandle = {
+  focus: () => void;
+  blur: () => void;
+  insert: (letter: string) => void;
+};
+
+type Props = {
+  ref: Ref<AnswerFieldHandle>;
+  text: string;
+  /** Once graded the text is frozen, but the field stays editable so that the keyboard stays up. */
+  verdict?: Verdict["kind"];
+  compact: boolean;
+  onChange: (text: string) => void;
+  onSubmit: () => void;
+};
+
+export function AnswerField({ ref, text, verdict, compact, onChange, onSubmit }: Props): ReactNode {
+  const { colours, strings } = usePreferences();
+  const input = useRef<TextInput>(null);
+  const selection = useRef({ start: 0, end: 0 });
+  // The cursor is the platform's to move, except just after an accent key.
+  const [placed, setPlaced] = useState<{ start: number; end: number }>();
+
+  useImperativeHandle(ref, () => ({
+    focus: () => input.current?.focus(),
+    blur: () => input.current?.blur(),
+    insert: (letter) => {
+      const before = text.slice(0, selection.current.start) + letter;
+      const next = before + text.slice(selection.current.end);
+      if (next.length > LONGEST_ANSWER) return;
+      selection.current = { start: before.length, end: before.length };
+      setPlaced(selection.current);
+      onChange(next);
+      input.current?.focus();
+    },
+  }));
+
+  return (
+    <TextField
+      ref={input}
+      aria-label={strings.typing.answer}
+      lang="es"
+      size="display"
+      autoFocus
+      value={text}
+      maxLength={LONGEST_ANSWER}
+      selection={text === "" ? undefined : placed}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      // The web build knows only this older name for the same thing.
+      blurOnSubmit={false}
+      onSubmitEditing={onSubmit}
+      onChangeText={(next) => {
+        setPlaced(undefined);
+        if (!verdict) onChange(next);
+      }}
+      onSelectionChange={({ nativeEvent }) => {
+        selection.current = nativeEvent.selection;
+        setPlaced(undefined);
+      }}
+      style={[
+        styles.field,
+        { borderColor: colours[verdict ?? "accent"], paddingVertical: compact ? 5 : 15 },
+      ]}
+    />
+  );
+}
+
+export function AccentKeys({ onPress }: { onPress: (letter: string) => void }): ReactNode {
+  return (
+    <Box row gap={6}>
+      {ACCENTED_VOWELS.map((letter) => (
+        <Touchable
+          key={letter}
+          grow
+          centred
+          fill="page"
+          accessibilityLanguage="es"
+          onPress={() => {
+            haptic("tap");
+            onPress(letter);
+          }}
+          keepsFocus
+          style={styles.key}
+        >
+          <Text size="heading" strong lang="es">
+            {letter}
+          </Text>
+        </Touchable>
+      ))}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { borderWidth: 2, textAlign: "center" },
+  key: { borderRadius: RADIUS.tile },
+});

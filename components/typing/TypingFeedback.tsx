@@ -1,0 +1,99 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { PlayButtons } from "@/components/audio/PlayButton";
+import { Appear } from "@/components/ui/Appear";
+import { Box } from "@/components/ui/Box";
+import { Explanation } from "@/components/ui/Marked";
+import { Span, Text } from "@/components/ui/Text";
+import { VerdictLine } from "@/components/ui/VerdictLine";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { clipOf } from "@/course/clips";
+import { useLayout } from "@/hooks/useLayout";
+import type { Piece } from "@/rules/marks";
+import type { Verdict } from "@/rules/verdict";
+import type { Cell } from "@/types/content";
+
+import { AccentLesson } from "./AccentLesson";
+import { explainMistake } from "./explainMistake";
+
+function Letters({ pieces, kind }: { pieces: Piece[]; kind: "almost" | "incorrect" }): ReactNode {
+  const { colours } = usePreferences();
+  const highlight = { backgroundColor: colours[`${kind}Wash`], textDecorationColor: colours[kind] };
+  return pieces.map(({ text, marked }, index) =>
+    marked ? (
+      <Span key={index} testID="letter-at-fault" tone="ink" style={[styles.fault, highlight]}>
+        {text}
+      </Span>
+    ) : (
+      text
+    )
+  );
+}
+
+export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict }): ReactNode {
+  const { strings, language } = usePreferences();
+  const { short } = useLayout();
+  const { form } = cell;
+  const replay = (
+    <Box row gap={6}>
+      <PlayButtons clip={clipOf.cell(cell)} text={form} autoplay />
+    </Box>
+  );
+
+  if (verdict.kind === "correct") {
+    return (
+      <Box row gap={6}>
+        <Box grow wrap style={styles.line}>
+          <VerdictLine kind="correct" size="small" text={strings.verdicts.correct} answer={form} />
+          <Text strong lang="es">
+            {form}
+          </Text>
+        </Box>
+        {replay}
+      </Box>
+    );
+  }
+
+  const { kind } = verdict;
+  const reason =
+    kind === "almost"
+      ? strings.typing.faults[verdict.fault]
+      : strings.typing.mistakes[verdict.mistake.kind];
+  return (
+    <Appear style={{ gap: short ? 6 : 10 }}>
+      <VerdictLine
+        kind={kind}
+        size={short ? "body" : "title"}
+        text={`${strings.verdicts[kind]}: ${reason}`}
+        answer={form}
+        centred
+      />
+      <Box wrap centred style={styles.line}>
+        <Text size={short || form.length > 9 ? "display" : "hero"} strong lang="es">
+          <Letters pieces={verdict.formPieces} kind={kind} />
+        </Text>
+        {replay}
+      </Box>
+      {!(kind === "almost" && verdict.fault === "missing") &&
+        verdict.typedPieces.some(({ marked }) => marked) && (
+          <Text size="small" tone="muted" centred>
+            {strings.typing.youTyped}{" "}
+            <Span tone="ink" lang="es">
+              <Letters pieces={verdict.typedPieces} kind={kind} />
+            </Span>
+          </Text>
+        )}
+      {kind === "almost" ? (
+        <AccentLesson cell={cell} verdict={verdict} />
+      ) : (
+        <Explanation centred>{explainMistake(verdict, cell, strings, language)}</Explanation>
+      )}
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { columnGap: 10 },
+  fault: { textDecorationLine: "underline", borderRadius: 6 },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { PlayButtons } from "@/components/audio/PlayButton";
+import { SoundHint } from "@/components/audio/SoundHint";
+import { Box } from "@/components/ui/Box";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { PERSON_LABELS, PRONOUNS, TENSE_NAMES } from "@/constants/conjugation";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { clipOf } from "@/course/clips";
+import type { Cell } from "@/types/content";
+
+type Props = { cell: Cell; spoken: boolean; secondTry: boolean; compact: boolean };
+
+export function TypingPrompt({ cell, spoken, secondTry, compact }: Props): ReactNode {
+  const { typing } = usePreferences().strings;
+  const { verb, person, tense } = cell;
+  const size = compact ? "small" : "body";
+  const again = secondTry && !compact && <Pill icon="replay">{typing.secondTry}</Pill>;
+
+  return (
+    <Box centred wrap={compact} gap={compact ? 6 : 10} style={!compact && styles.roomy}>
+      {spoken ? (
+        <>
+          <Text size={compact ? "small" : "title"} strong centred>
+            {typing.whatYouHear}
+          </Text>
+          <Box wrap centred gap={10}>
+            <PlayButtons
+              clip={clipOf.cell(cell)}
+              text={typing.theForm}
+              size={compact ? undefined : 64}
+              autoplay
+            />
+            {again}
+          </Box>
+          {!compact && <SoundHint />}
+        </>
+      ) : (
+        <>
+          <Box centred>
+            <Text
+              role="heading"
+              aria-level={2}
+              size={compact ? "heading" : "hero"}
+              strong
+              lang="es"
+            >
+              {verb.infinitive}
+            </Text>
+            {!compact && (
+              <Text size="small" tone="muted" centred>
+                {verb.glossEn}
+              </Text>
+            )}
+          </Box>
+          <Box wrap centred gap={6}>
+            <Pill size={size} lang="es">
+              {compact ? PRONOUNS[person][0] : PERSON_LABELS[person]}
+            </Pill>
+            <Pill size={size} lang="es">
+              {TENSE_NAMES[tense]}
+            </Pill>
+            {again}
+          </Box>
+        </>
+      )}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({ roomy: { paddingTop: 14, paddingBottom: 4 } });

@@ -1,0 +1,131 @@
+import { type ReactNode, useRef, useState } from "react";
+
+import { ActionCard } from "@/components/ui/ActionCard";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { CELLS } from "@/course/verbs";
+import { haptic } from "@/device/haptics";
+import { useKeys } from "@/hooks/useKeys";
+import { useLayout } from "@/hooks/useLayout";
+import { useRecord } from "@/hooks/useRecord";
+import { useTurns } from "@/hooks/useTurns";
+import { typeForm } from "@/rules/mastery";
+import { typingQueue } from "@/rules/typingRound";
+import { judge, LONGEST_ANSWER, type Verdict } from "@/rules/verdict";
+import type { Cell } from "@/types/content";
+import type { ExerciseProps } from "@/types/exercise";
+import type { TypingMode } from "@/types/progress";
+
+import { AccentKeys, AnswerField, type AnswerFieldHandle } from "./AnswerField";
+import { TypingFeedback } from "./TypingFeedback";
+import { TypingPrompt } from "./TypingPrompt";
+import { TypingSummary } from "./TypingSummary";
+
+/** With less height than this, as a small phone has above its keyboard, the prompt takes one line. */
+const ROOMY_HEIGHT = 480;
+
+type Props = ExerciseProps & { cells: Cell[]; mode: TypingMode; onAgain: (misses: Cell[]) => void };
+
+export function TypingRound({ cells, mode, onComplete, ...summary }: Props): ReactNode {
+  const { strings } = usePreferences();
+  const { wide, short } = useLayout();
+  const record = useRecord();
+  const turns = useTurns<Verdict>([]);
+  const field = useRef<AnswerFieldHandle>(null);
+  const [text, setText] = useState("");
+  const [nudged, setNudged] = useState(false);
+  const [cramped, setCramped] = useState(false);
+
+  const { position, answers } = turns;
+  const queue = typingQueue({ cells, answers });
+  const cell = queue.at(position);
+  const verdict = answers.at(position);
+  const secondTry = position >= cells.length;
+  const title = mode === "dictation" ? strings.typing.modes.dictation : strings.places.typing;
+
+  function check(asked: Cell): void {
+    const result = judge(text, asked, CELLS, mode);
+    setNudged(!result);
+    const soFar = result && turns.answer(result);
+    if (!soFar) return;
+    // An explanation needs the room that the keyboard takes.
+    if (result.kind !== "correct") field.current?.blur();
+    haptic(result.kind);
+    record(typeForm(asked, result.kind === "correct", secondTry));
+    if (soFar.length === cells.length) onComplete?.();
+  }
+
+  function goOn(): void {
+    turns.next();
+    setText("");
+    field.current?.focus();
+  }
+
+  useKeys((key) => key === "Enter" && cell && (verdict ? goOn : () => check(cell)));
+
+  if (!cell) return <TypingSummary title={title} round={{ cells, answers }} {...summary} />;
+
+  const proceed = verdict ? goOn : () => check(cell);
+  const explaining = verdict !== undefined && verdict.kind !== "correct";
+  const tooLong = text.length >= LONGEST_ANSWER;
+  const question = (
+    <>
+      <TypingPrompt
+        key={position}
+        cell={cell}
+        spoken={mode === "dictation" && !verdict}
+        secondTry={secondTry}
+        compact={cramped || (short && explaining)}
+      />
+      <AnswerField
+        ref={field}
+        text={text}
+        verdict={verdict?.kind}
+        compact={cramped || short}
+        onChange={setText}
+        onSubmit={proceed}
+      />
+      {!verdict && (tooLong || (nudged && text.trim() === "")) && (
+        <Text role="alert" size="caption" tone="muted" centred>
+          {tooLong ? strings.tooLong(LONGEST_ANSWER) : strings.typing.empty}
+        </Text>
+      )}
+    </>
+  );
+  // A phone on its side has width to spare and no height.
+  const sideBySide = wide && short;
+
+  return (
+    <Screen
+      title={title}
+      closeTo="/learn/verbs"
+      aside={strings.countOf(position + 1, queue.length)}
+      progress={answers.length / queue.length}
+      column={!sideBySide}
+      phase={position + answers.length}
+      onRoom={(height) => setCramped(height < ROOMY_HEIGHT)}
+      companion={sideBySide && question}
+      footer={
+        <ActionCard
+          feedback={
+            verdict ? (
+              <TypingFeedback cell={cell} verdict={verdict} />
+            ) : (
+              <AccentKeys onPress={(letter) => field.current?.insert(letter)} />
+            )
+          }
+        >
+          <Button
+            label={verdict ? strings.next : strings.typing.check}
+            onPress={proceed}
+            keepsFocus
+          />
+        </ActionCard>
+      }
+    >
+      {!sideBySide && question}
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { xor } from "es-toolkit/array";
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { Box } from "@/components/ui/Box";
+import { Button, TextButton } from "@/components/ui/Button";
+import { Panes } from "@/components/ui/Grid";
+import { Section } from "@/components/ui/Group";
+import { Chip } from "@/components/ui/Pill";
+import { Screen } from "@/components/ui/Screen";
+import { Segments } from "@/components/ui/Segments";
+import { Text } from "@/components/ui/Text";
+import { TENSE_NAMES, TENSES } from "@/constants/conjugation";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { cellsOf, EVERY_FORM, VERBS } from "@/course/verbs";
+import { useTypingChoice } from "@/hooks/useTypingChoice";
+import type { Language } from "@/types/content";
+import type { TypingChoice } from "@/types/progress";
+
+function Toggle({
+  on,
+  ...chip
+}: {
+  label: string;
+  lang?: Language;
+  on: boolean;
+  onPress: () => void;
+}): ReactNode {
+  return <Chip role="checkbox" aria-checked={on} on={on} icon={on ? "check" : "add"} {...chip} />;
+}
+
+export function ChooseForms(): ReactNode {
+  const { strings } = usePreferences();
+  const { verbs, typing } = strings;
+  const router = useRouter();
+  const [saved, remember] = useTypingChoice();
+  const [choice, setChoice] = useState(saved);
+  const count = cellsOf(choice).length;
+  const everyVerb = choice.verbIds.length === VERBS.length;
+
+  function change(part: Partial<TypingChoice>): void {
+    setChoice({ ...choice, ...part });
+    remember({ ...choice, ...part });
+  }
+
+  return (
+    <Screen title={verbs.chooseTitle} backTo="/learn/verbs" aside={verbs.formCount(count)}>
+      <Panes>
+        <Section
+          label={strings.places.verbs}
+          aside={
+            <TextButton
+              label={everyVerb ? verbs.clearAll : verbs.selectAll}
+              onPress={() => change({ verbIds: everyVerb ? [] : EVERY_FORM.verbIds })}
+            />
+          }
+        >
+          <Box wrap gap={8}>
+            {VERBS.map(({ id, infinitive }) => (
+              <Toggle
+                key={id}
+                label={infinitive}
+                lang="es"
+                on={choice.verbIds.includes(id)}
+                onPress={() => change({ verbIds: xor(choice.verbIds, [id]) })}
+              />
+            ))}
+          </Box>
+        </Section>
+        <>
+          <Section label={verbs.tensesAndPersons}>
+            <Box wrap gap={8}>
+              {TENSES.map((tense) => (
+                <Toggle
+                  key={tense}
+                  label={TENSE_NAMES[tense]}
+                  lang="es"
+                  on={choice.tenses.includes(tense)}
+                  onPress={() => change({ tenses: xor(choice.tenses, [tense]) })}
+                />
+              ))}
+              <Toggle
+                label={verbs.includeVosotros}
+                on={choice.vosotros}
+                onPress={() => change({ vosotros: !choice.vosotros })}
+              />
+            </Box>
+          </Section>
+          <Section label={typing.mode}>
+            <Segments
+              label={typing.mode}
+              fill="card"
+              values={["conjugate", "dictation"]}
+              selected={choice.mode}
+              nameOf={(mode) => typing.modes[mode]}
+              onSelect={(mode) => change({ mode })}
+            />
+          </Section>
+          <Text size="small" tone={count === 0 ? "incorrect" : "muted"} centred>
+            {count === 0 ? verbs.nothingChosen : typing.instructions[choice.mode]}
+          </Text>
+          <Button
+            label={verbs.startRound}
+            disabled={count === 0}
+            onPress={() => router.navigate("/typing")}
+          />
+        </>
+      </Panes>
+    </Screen>
+  );
+}

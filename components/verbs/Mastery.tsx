@@ -1,0 +1,118 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Box, Card } from "@/components/ui/Box";
+import { Section } from "@/components/ui/Group";
+import { Icon, type IconProps } from "@/components/ui/Icon";
+import { Label, Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { PERSONS, PRONOUNS, SHORT_TENSE_NAMES, TENSE_NAMES, TENSES } from "@/constants/conjugation";
+import { RADIUS } from "@/constants/layout";
+import type { Colour } from "@/constants/palette";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { cellsAt, MASTERIES, type Mastery, masteryOf } from "@/rules/mastery";
+import type { Cell } from "@/types/content";
+import type { FormRecord, Table } from "@/types/progress";
+
+import { typingAddress } from "./typingAddress";
+
+const LOOKS: Record<Mastery, { fill: Colour; dot: Colour; icon: IconProps }> = {
+  new: { fill: "page", dot: "track", icon: { name: "pencil", tone: "hairline" } },
+  missed: { fill: "incorrectWash", dot: "incorrect", icon: { name: "close", tone: "incorrect" } },
+  learning: { fill: "almostWash", dot: "almost", icon: { name: "up", tone: "almost" } },
+  mastered: { fill: "correctWash", dot: "correct", icon: { name: "check", tone: "correct" } },
+};
+
+type Props = { cells: Cell[]; forms: Table<FormRecord> };
+
+/** A verb's 24 forms in miniature, a row for each tense. */
+export function MasteryDots({ cells, forms }: Props): ReactNode {
+  const { strings } = usePreferences();
+  const label = strings.verbs.masteredOf(cellsAt("mastered", cells, forms).length, cells.length);
+  return (
+    <Box wrap gap={2} accessible role="img" aria-label={label} style={styles.dots}>
+      {cells.map(({ id }) => (
+        <Box key={id} fill={LOOKS[masteryOf(forms[id])].dot} style={styles.dot} />
+      ))}
+    </Box>
+  );
+}
+
+export function MasteryGrid({ cells, forms }: Props): ReactNode {
+  const { strings } = usePreferences();
+  const router = useRouter();
+  const { masteries } = strings.verbs;
+
+  return (
+    <Section
+      label={strings.verbs.mastery}
+      aside={
+        <Label>{strings.countOf(cellsAt("mastered", cells, forms).length, cells.length)}</Label>
+      }
+    >
+      <Card gap={4} style={styles.card}>
+        <Box row gap={4}>
+          <Box style={styles.person} />
+          {TENSES.map((tense) => (
+            <Text
+              key={tense}
+              size="caption"
+              tone="muted"
+              centred
+              numberOfLines={1}
+              aria-hidden
+              style={styles.spot}
+            >
+              {SHORT_TENSE_NAMES[tense]}
+            </Text>
+          ))}
+        </Box>
+        {PERSONS.map((person) => (
+          <Box key={person} row gap={4}>
+            <Text size="caption" tone="muted" numberOfLines={1} aria-hidden style={styles.person}>
+              {PRONOUNS[person][0]}
+            </Text>
+            {cells
+              .filter((cell) => cell.person === person)
+              .map(({ id, verb, tense }) => {
+                const mastery = masteryOf(forms[id]);
+                return (
+                  <Touchable
+                    key={id}
+                    centred
+                    aria-label={`${PRONOUNS[person][0]}, ${TENSE_NAMES[tense]}: ${masteries[mastery]}`}
+                    fill={LOOKS[mastery].fill}
+                    onPress={() => router.navigate(typingAddress({ verb: verb.id, tense, person }))}
+                    style={styles.spot}
+                  >
+                    <Icon size={18} {...LOOKS[mastery].icon} />
+                  </Touchable>
+                );
+              })}
+          </Box>
+        ))}
+        <Box wrap centred style={styles.legend}>
+          {MASTERIES.slice(1).map((mastery) => (
+            <Box key={mastery} row gap={2}>
+              <Icon size={16} {...LOOKS[mastery].icon} />
+              <Text size="caption">{masteries[mastery]}</Text>
+            </Box>
+          ))}
+        </Box>
+        <Text size="caption" tone="muted" centred>
+          {strings.verbs.masteryHint}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: { width: 52 },
+  dot: { width: 7, height: 7, borderRadius: 2 },
+  card: { padding: 14 },
+  person: { width: 60, flexShrink: 0 },
+  spot: { flex: 1, borderRadius: RADIUS.tile },
+  legend: { marginTop: 8, columnGap: 12 },
+});

@@ -1,0 +1,91 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Box } from "@/components/ui/Box";
+import { Button, ButtonRow } from "@/components/ui/Button";
+import { Group } from "@/components/ui/Group";
+import { Icon } from "@/components/ui/Icon";
+import { Explanation, Sentence } from "@/components/ui/Marked";
+import { Span, Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { PERSON_LABELS } from "@/constants/conjugation";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { clipOf } from "@/course/clips";
+import { cellsOf } from "@/course/verbs";
+import { usePlaylist } from "@/hooks/usePlaylist";
+import type { Tense, Verb } from "@/types/content";
+
+export function VerbHeading({ verb }: { verb: Verb }): ReactNode {
+  const { strings } = usePreferences();
+  return (
+    <Box>
+      <Text role="heading" aria-level={2} size="hero" strong lang="es">
+        {verb.infinitive}
+      </Text>
+      <Text tone="muted">
+        {verb.glossEn} · <Span italic>{strings.verbs.kinds[verb.kind]}</Span>
+      </Text>
+    </Box>
+  );
+}
+
+/** `action` stands beside Play all. */
+export function VerbTable({
+  verb,
+  tense,
+  action,
+}: {
+  verb: Verb;
+  tense: Tense;
+  action?: ReactNode;
+}): ReactNode {
+  const { strings, language } = usePreferences();
+  const cells = cellsOf({ verbIds: [verb.id], tenses: [tense] });
+  const playlist = usePlaylist(cells.map(clipOf.cell));
+
+  return (
+    <>
+      <Group>
+        {cells.map(({ id, person, form, irregularPart }, index) => {
+          const speaking = playlist.current === index;
+          return (
+            <Touchable
+              key={id}
+              row
+              gap={8}
+              accessibilityLanguage="es"
+              outline={speaking ? "accent" : "card"}
+              onPress={() => playlist.playOne(index)}
+              style={styles.row}
+            >
+              <Box grow wrap>
+                <Text size="small" tone="muted" lang="es" style={styles.person}>
+                  {PERSON_LABELS[person]}
+                </Text>
+                <Sentence size="heading">
+                  {irregularPart ? form.replace(irregularPart, "[$&]") : form}
+                </Sentence>
+              </Box>
+              <Icon name={speaking ? "speaking" : "speaker"} tone={speaking ? "accent" : "muted"} />
+            </Touchable>
+          );
+        })}
+      </Group>
+      <Explanation style={styles.pattern}>{verb.patterns[tense][language]}</Explanation>
+      <ButtonRow>
+        <Button
+          look="onPage"
+          label={playlist.running ? strings.audio.pause : strings.audio.playAll}
+          onPress={playlist.toggleAll}
+        />
+        {action}
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, borderLeftWidth: 4, paddingLeft: 12, paddingRight: 16, paddingVertical: 6 },
+  person: { minWidth: "44%", paddingRight: 8 },
+  pattern: { paddingHorizontal: 4 },
+});
