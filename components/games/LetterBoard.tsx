@@ -1,0 +1,134 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { Box } from "@/components/ui/Box";
+import { OPTION_LOOKS, type OptionState } from "@/components/ui/Option";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { FADE_MILLISECONDS, RADIUS } from "@/constants/layout";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { type Puzzle, type PuzzleState, stateOf } from "@/rules/games/builder";
+
+const TILE = 54;
+const RACK_TOP = TILE + 22;
+const RACK_GAP = 7;
+const SLOT_GAP = 3;
+const RACK_COLUMNS = 5;
+const FLIGHT = { duration: FADE_MILLISECONDS };
+
+const PLACED: Record<PuzzleState, OptionState> = {
+  building: "chosen",
+  skipped: "chosen",
+  wrong: "incorrect",
+  solved: "correct",
+};
+
+type Spot = { left: number; top: number; width: number };
+
+/** The `index`th of `count` tiles in a centred row. */
+function spotIn(boardWidth: number, count: number, index: number, gap: number, top: number): Spot {
+  const width = Math.min(
+    TILE,
+    (boardWidth - gap * (Math.max(count, RACK_COLUMNS) - 1)) / Math.max(count, RACK_COLUMNS)
+  );
+  const start = (boardWidth - count * (width + gap) + gap) / 2;
+  return { left: start + index * (width + gap), top, width };
+}
+
+type TileProps = {
+  letter: string;
+  label: string;
+  spot: Spot;
+  state: OptionState;
+  onPress: () => void;
+};
+
+function Tile({ letter, label, spot: { left, top, width }, state, onPress }: TileProps): ReactNode {
+  const flying = useAnimatedStyle(() => ({
+    left: withTiming(left, FLIGHT),
+    top: withTiming(top, FLIGHT),
+    width: withTiming(width, FLIGHT),
+  }));
+  return (
+    <Animated.View style={[styles.spot, flying]}>
+      <Touchable
+        grow
+        centred
+        aria-label={label}
+        keepsFocus
+        onPress={onPress}
+        style={styles.tile}
+        {...OPTION_LOOKS[state]}
+      >
+        <Text size={width < 40 ? "heading" : "display"} strong lang="es">
+          {letter}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+export function LetterBoard({
+  puzzle,
+  onPress,
+}: {
+  puzzle: Puzzle;
+  onPress: (tile: number) => void;
+}): ReactNode {
+  const { games } = usePreferences().strings;
+  const [width, setWidth] = useState(0);
+  const { word, tiles, placed } = puzzle;
+  const firstRow = tiles.length <= RACK_COLUMNS ? tiles.length : Math.ceil(tiles.length / 2);
+
+  const slotSpot = (slot: number): Spot => spotIn(width, tiles.length, slot, SLOT_GAP, 0);
+  const rackSpot = (tile: number): Spot =>
+    tile < firstRow
+      ? spotIn(width, firstRow, tile, RACK_GAP, RACK_TOP)
+      : spotIn(
+          width,
+          tiles.length - firstRow,
+          tile - firstRow,
+          RACK_GAP,
+          RACK_TOP + TILE + RACK_GAP
+        );
+
+  return (
+    <Box onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.board}>
+      {tiles.map((_letter, slot) => (
+        <Box
+          key={slot}
+          outline="hairline"
+          style={[styles.spot, styles.tile, styles.slot, slotSpot(slot)]}
+        />
+      ))}
+      {tiles.map((letter, tile) => {
+        const slot = placed.indexOf(tile);
+        const look: Omit<TileProps, "letter" | "onPress"> =
+          slot === -1
+            ? { label: letter, spot: rackSpot(tile), state: "plain" }
+            : {
+                label: games.takeBack(letter, slot + 1),
+                spot: slotSpot(slot),
+                state: PLACED[stateOf(puzzle)],
+              };
+        return (
+          <Tile
+            key={`${word.id} ${tile}`}
+            letter={letter}
+            onPress={() => onPress(tile)}
+            {...look}
+          />
+        );
+      })}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { height: RACK_TOP + 2 * TILE + RACK_GAP },
+  spot: { position: "absolute", height: TILE },
+  // Ten slots share a small phone's width; the full-size key in the action card takes one back too.
+  tile: { minWidth: 0, borderWidth: 2, borderRadius: RADIUS.tile },
+  slot: { borderStyle: "dashed" },
+});

@@ -1,0 +1,116 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedProps } from "react-native-reanimated";
+import Svg, { Circle } from "react-native-svg";
+
+import { OptionList } from "@/components/quiz/OptionList";
+import { Box } from "@/components/ui/Box";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { Headword } from "@/components/words/WordEntry";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { useVocabulary } from "@/contexts/VocabularyContext";
+import { useCountdown } from "@/hooks/useCountdown";
+import { type GameClock, useAlarm, useGameClock } from "@/hooks/useGameClock";
+import { useLayout } from "@/hooks/useLayout";
+import { useRound } from "@/hooks/useRound";
+import { useVerdictSignal } from "@/hooks/useVerdictSignal";
+import { answerSpeed, SPEED_MILLISECONDS } from "@/rules/games/speed";
+import { nextInVolley, replyEndsAt, startVolley } from "@/rules/games/volley";
+import { meaningOf } from "@/rules/words";
+
+import { GameFrame, type GameProps } from "./GameFrame";
+
+const RING_RADIUS = 45;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const HURRY_SECONDS = 10;
+
+const Arc = Animated.createAnimatedComponent(Circle);
+
+function Ring({ clock, size }: { clock: GameClock; size: number }): ReactNode {
+  const { colours, strings } = usePreferences();
+  const { secondsLeft, fractionLeft } = useCountdown(clock, 0, SPEED_MILLISECONDS);
+  const runDown = useAnimatedProps(() => ({
+    strokeDashoffset: RING_LENGTH * (1 - fractionLeft.get()),
+  }));
+  const tone = secondsLeft <= HURRY_SECONDS ? "incorrect" : "accent";
+  const circle = { cx: 50, cy: 50, r: RING_RADIUS, fill: "none", strokeWidth: 7 };
+
+  return (
+    <Box
+      centred
+      accessible
+      role="timer"
+      aria-label={strings.games.secondsLeft(secondsLeft)}
+      style={{ width: size, height: size }}
+    >
+      <Box style={styles.ring}>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          <Circle {...circle} stroke={colours.track} />
+          <Arc
+            {...circle}
+            stroke={colours[tone]}
+            strokeDasharray={RING_LENGTH}
+            strokeLinecap="round"
+            animatedProps={runDown}
+          />
+        </Svg>
+      </Box>
+      <Text size={size > 100 ? "hero" : "heading"} strong tone={tone}>
+        {secondsLeft}
+      </Text>
+    </Box>
+  );
+}
+
+export function SpeedRound({ seed, onEnd }: GameProps): ReactNode {
+  const { strings, language } = usePreferences();
+  const { short, wide } = useLayout();
+  const vocabulary = useVocabulary();
+  const signal = useVerdictSignal();
+  const clock = useGameClock();
+  const [volley, advance] = useRound(() => startVolley(vocabulary, seed));
+  const { word, options, answerIndex } = volley.question;
+
+  useAlarm(clock, SPEED_MILLISECONDS, () => onEnd(volley));
+  useAlarm(clock, replyEndsAt(volley), () =>
+    advance((current) => nextInVolley(vocabulary, current, clock.elapsed()))
+  );
+
+  function choose(option: number): void {
+    const next =
+      clock.running && advance((current) => answerSpeed(current, option, clock.elapsed()));
+    if (next) signal(option === answerIndex);
+  }
+
+  const sideBySide = wide && short;
+  return (
+    <GameFrame game="speed" clock={clock}>
+      <Box row={sideBySide} gap={8} style={styles.stage}>
+        <Box centred grow={sideBySide} gap={short ? 8 : 20} style={styles.stage}>
+          <Box centred row={short} gap={12}>
+            <Ring clock={clock} size={short ? 72 : 148} />
+            <Pill icon="bolt">{`${strings.games.score} ${volley.score}`}</Pill>
+          </Box>
+          <Headword word={word} centred />
+        </Box>
+        <Box grow={sideBySide}>
+          <OptionList
+            choices={{
+              answerIndex,
+              lang: language,
+              options: options.map((option) => meaningOf(option, language)),
+            }}
+            reply={volley.reply}
+            onChoose={choose}
+          />
+        </Box>
+      </Box>
+    </GameFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1 },
+  ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
+});

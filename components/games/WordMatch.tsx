@@ -1,0 +1,148 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, withDelay, withTiming } from "react-native-reanimated";
+
+import { Box } from "@/components/ui/Box";
+import { KeyHint, OPTION_LOOKS, OptionMark, type OptionState } from "@/components/ui/Option";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { FADE_MILLISECONDS, RADIUS } from "@/constants/layout";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { useVocabulary } from "@/contexts/VocabularyContext";
+import { clipOf } from "@/course/clips";
+import { useGameClock, useSeconds } from "@/hooks/useGameClock";
+import { useKeys } from "@/hooks/useKeys";
+import { useLayout } from "@/hooks/useLayout";
+import { useRound } from "@/hooks/useRound";
+import { useSound } from "@/hooks/useSound";
+import { useVerdictSignal } from "@/hooks/useVerdictSignal";
+import { dealMatch, matchResult, PAIRS, type Pick, pickTile, type Side } from "@/rules/games/match";
+import { seededRandom } from "@/rules/random";
+import { meaningOf, withArticle } from "@/rules/words";
+
+import { GameFrame, type GameProps } from "./GameFrame";
+
+const KEYS: Record<Side, string[]> = { words: [..."123456"], meanings: [..."ABCDEF"] };
+const SIDES: Side[] = ["words", "meanings"];
+
+type TileProps = { pick: Pick; state: OptionState; shortcut: string; onPress: () => void };
+
+function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): ReactNode {
+  const { language } = usePreferences();
+  const { narrow, wide } = useLayout();
+  const cleared = state === "correct";
+  const clearing = useAnimatedStyle(() => ({
+    opacity: withDelay(FADE_MILLISECONDS, withTiming(cleared ? 0 : 1)),
+    transform: [{ scale: withDelay(FADE_MILLISECONDS, withTiming(cleared ? 0.8 : 1)) }],
+  }));
+  const spanish = side === "words";
+  const cramped = !wide && (narrow || (!spanish && language === "es"));
+
+  return (
+    <Animated.View
+      aria-hidden={cleared}
+      style={[{ flex: !spanish && language === "es" ? 1.35 : 1 }, clearing]}
+    >
+      <Touchable
+        row
+        gap={4}
+        role="checkbox"
+        aria-checked={state === "chosen"}
+        disabled={cleared}
+        keepsFocus
+        onPress={onPress}
+        style={styles.tile}
+        {...OPTION_LOOKS[state]}
+      >
+        <KeyHint>{shortcut}</KeyHint>
+        <Text
+          size={cramped ? "caption" : "small"}
+          strong={spanish}
+          lang={spanish ? "es" : language}
+          centred
+          style={styles.text}
+        >
+          {spanish ? withArticle(word) : meaningOf(word, language)}
+        </Text>
+        <Box style={styles.mark}>{state !== "chosen" && <OptionMark state={state} />}</Box>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+export function WordMatch({ seed, onEnd }: GameProps): ReactNode {
+  const { games } = usePreferences().strings;
+  const vocabulary = useVocabulary();
+  const sound = useSound();
+  const signal = useVerdictSignal();
+  const clock = useGameClock();
+  const seconds = useSeconds(clock, 0);
+  const [board, advance] = useRound(() => dealMatch(vocabulary, seededRandom(seed)));
+
+  function choose(pick: Pick): void {
+    const next = clock.running && advance((current) => pickTile(current, pick));
+    if (!next) return;
+    if (next.wrong.length > 0) signal(false);
+    if (!next.matched.includes(pick.word)) return;
+    signal(true);
+    if (next.matched.length === PAIRS) onEnd(matchResult(next, clock.elapsed()));
+    else sound.play(clipOf.word(pick.word));
+  }
+
+  useKeys((key) => {
+    const side = SIDES.find((name) => KEYS[name].includes(key.toUpperCase()));
+    return (
+      side && (() => choose({ side, word: board[side][KEYS[side].indexOf(key.toUpperCase())] }))
+    );
+  });
+
+  function stateOf({ side, word }: Pick): OptionState {
+    const isThis = (other?: Pick): boolean => other?.side === side && other.word === word;
+    if (board.matched.includes(word)) return "correct";
+    if (board.wrong.some(isThis)) return "incorrect";
+    return isThis(board.picked) ? "chosen" : "plain";
+  }
+
+  return (
+    <GameFrame game="match" clock={clock}>
+      <Box wrap centred gap={6}>
+        <Pill>{games.pairs(board.matched.length, PAIRS)}</Pill>
+        <Pill>{games.mistakes(board.mistakes.length)}</Pill>
+        <Pill>{`${seconds} s`}</Pill>
+      </Box>
+      <Box gap={8} style={styles.board}>
+        {board.words.map((_word, line) => (
+          <Box key={line} gap={8} style={styles.line}>
+            {SIDES.map((side) => {
+              const pick = { side, word: board[side][line] };
+              return (
+                <Tile
+                  key={side}
+                  pick={pick}
+                  state={stateOf(pick)}
+                  shortcut={KEYS[side][line]}
+                  onPress={() => choose(pick)}
+                />
+              );
+            })}
+          </Box>
+        ))}
+      </Box>
+    </GameFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flexGrow: 1 },
+  line: { flexGrow: 1, flexDirection: "row" },
+  tile: {
+    flexGrow: 1,
+    borderWidth: 2,
+    borderRadius: RADIUS.tile,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
+  text: { flex: 1 },
+  mark: { position: "absolute", top: -7, right: -6 },
+});

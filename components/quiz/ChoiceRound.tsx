@@ -1,0 +1,101 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { ActionCard } from "@/components/ui/ActionCard";
+import { Appear } from "@/components/ui/Appear";
+import { Box } from "@/components/ui/Box";
+import { Button } from "@/components/ui/Button";
+import type { HeaderProps } from "@/components/ui/Header";
+import { Screen } from "@/components/ui/Screen";
+import { Label } from "@/components/ui/Text";
+import { VerdictLine } from "@/components/ui/VerdictLine";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { haptic } from "@/device/haptics";
+import { useKeys } from "@/hooks/useKeys";
+import { useLayout } from "@/hooks/useLayout";
+import { useTurns } from "@/hooks/useTurns";
+
+import { type Choices, OptionList } from "./OptionList";
+
+export type ChoiceItem = Choices & { instruction: string; prompt: ReactNode; feedback: ReactNode };
+
+type Props = {
+  header: HeaderProps;
+  items: ChoiceItem[];
+  /** The results of a round that was left part-way. */
+  earlier?: boolean[];
+  /** Gets every result so far, the new one last. */
+  onAnswer: (results: boolean[]) => void;
+  summary: (results: boolean[]) => ReactNode;
+};
+
+/** Multiple-choice questions with feedback after each: a quiz, or a grammar check. */
+export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: Props): ReactNode {
+  const { strings } = usePreferences();
+  const { wide, short } = useLayout();
+  const turns = useTurns<{ option?: number; correct: boolean }>(
+    earlier.map((correct) => ({ correct }))
+  );
+  const { position, answers } = turns;
+  const item = items.at(position);
+  const reply = answers.at(position);
+
+  useKeys((key) => key === "Enter" && reply && turns.next);
+
+  if (!item) return summary(answers.map(({ correct }) => correct));
+
+  const choose = (option: number): void => {
+    const correct = option === item.answerIndex;
+    const soFar = turns.answer({ option, correct });
+    if (!soFar) return;
+    haptic(correct ? "correct" : "incorrect");
+    onAnswer(soFar.map((answer) => answer.correct));
+  };
+
+  const kind = reply?.correct ? "correct" : "incorrect";
+  const feedback = reply && (
+    <Appear style={styles.feedback}>
+      <VerdictLine
+        kind={kind}
+        text={strings.verdicts[kind]}
+        answer={item.options[item.answerIndex]}
+      />
+      {item.feedback}
+    </Appear>
+  );
+  const question = (
+    <>
+      <Box centred gap={6} style={short ? styles.tightPrompt : styles.prompt}>
+        <Label centred>{item.instruction}</Label>
+        {item.prompt}
+      </Box>
+      <OptionList choices={item} reply={reply} onChoose={choose} />
+    </>
+  );
+  const sideBySide = wide && short;
+
+  return (
+    <Screen
+      {...header}
+      aside={strings.countOf(position + 1, items.length)}
+      progress={answers.length / items.length}
+      column={!sideBySide}
+      phase={position + answers.length}
+      page={position}
+      companion={sideBySide && question}
+      footer={
+        <ActionCard feedback={feedback}>
+          <Button label={strings.next} disabled={!reply} onPress={turns.next} />
+        </ActionCard>
+      }
+    >
+      {!sideBySide && question}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { minHeight: 140, paddingVertical: 12 },
+  tightPrompt: { paddingTop: 6 },
+  feedback: { gap: 6 },
+});

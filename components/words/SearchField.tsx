@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Box } from "@/components/ui/Box";
+import { IconButton } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { TextField } from "@/components/ui/TextField";
+import { GAP } from "@/constants/layout";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { LONGEST_QUERY } from "@/course/search";
+
+export function SearchField({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange: (query: string) => void;
+}): ReactNode {
+  const { strings } = usePreferences();
+  return (
+    <Box gap={4} style={styles.frame}>
+      <Box style={styles.centring}>
+        <TextField
+          role="searchbox"
+          aria-label={strings.words.search}
+          placeholder={strings.words.searchHint}
+          size="title"
+          value={query}
+          maxLength={LONGEST_QUERY}
+          enterKeyHint="search"
+          onChangeText={onChange}
+          style={styles.field}
+        />
+        <Box style={styles.lens}>
+          <Icon name="search" tone="muted" />
+        </Box>
+        {query !== "" && (
+          <IconButton
+            icon="close"
+            label={strings.words.clearSearch}
+            tone="muted"
+            keepsFocus
+            onPress={() => onChange("")}
+            style={styles.clear}
+          />
+        )}
+      </Box>
+      {query.length >= LONGEST_QUERY && (
+        <Text role="alert" size="caption" tone="muted">
+          {strings.tooLong(LONGEST_QUERY)}
+        </Text>
+      )}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginBottom: GAP },
+  centring: { justifyContent: "center" },
+  field: { paddingHorizontal: 50 },
+  lens: { position: "absolute", left: 16, pointerEvents: "none" },
+  clear: { position: "absolute", right: 6 },
+});

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from "react";
+
+import { SoundHint } from "@/components/audio/SoundHint";
+import { Box, Card } from "@/components/ui/Box";
+import { Button, TextButton } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { useStore } from "@/contexts/ProgressContext";
+import { useDates } from "@/hooks/useDates";
+import { useNow, useProgress } from "@/hooks/useProgress";
+import { addCards } from "@/rules/deck";
+import { isMastered } from "@/rules/scheduling";
+import type { Word } from "@/types/content";
+import type { ReviewCard, Table } from "@/types/progress";
+
+import { WordEntry } from "./WordEntry";
+
+function CardState({ card, onRemove }: { card: ReviewCard; onRemove: () => void }): ReactNode {
+  const { words } = usePreferences().strings;
+  const dates = useDates();
+  const now = useNow();
+  const mastered = isMastered(card);
+  return (
+    <Card row>
+      <Icon name={mastered ? "correct" : "cards"} tone={mastered ? "correct" : "accent"} />
+      <Box grow>
+        <Text strong>{mastered ? words.mastered : words.inReview}</Text>
+        <Text size="small" tone="muted">
+          {card.dueAt <= now.getTime() ? words.dueNow : words.dueAt(dates.when(card.dueAt, now))}
+        </Text>
+      </Box>
+      <TextButton label={words.remove} onPress={onRemove} />
+    </Card>
+  );
+}
+
+export function WordDetail({ word }: { word: Word }): ReactNode {
+  const { strings } = usePreferences();
+  const store = useStore();
+  const card = useProgress("cards")[word.id];
+  // A card removed by a slip of the thumb comes back with its history.
+  const [removed, setRemoved] = useState<Table<ReviewCard>>({});
+
+  function remove(): void {
+    setRemoved({ ...removed, [word.id]: card });
+    store.update(() => ({ cards: { [word.id]: null } }));
+  }
+
+  function add(): void {
+    store.update(
+      removed[word.id] ? () => ({ cards: { [word.id]: removed[word.id] } }) : addCards([word.id])
+    );
+  }
+
+  return (
+    <>
+      <WordEntry word={word} />
+      {card ? (
+        <CardState card={card} onRemove={remove} />
+      ) : (
+        <Button icon="add" label={strings.words.addToReview} onPress={add} />
+      )}
+      <SoundHint />
+    </>
+  );
+}
