@@ -1,0 +1,1 @@
+export { DialogueList as default } from "@/components/dialogues/DialogueList";

@@ -1,0 +1,1 @@
+export { TopicList as default } from "@/components/grammar/TopicList";

@@ -1,0 +1,1 @@
+export { LearnHub as default } from "@/components/hubs/LearnHub";

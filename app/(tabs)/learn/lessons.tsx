@@ -1,0 +1,1 @@
+export { LessonList as default } from "@/components/lessons/LessonList";

@@ -1,0 +1,1 @@
+export { ListeningList as default } from "@/components/listening/ListeningList";

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { NotFound } from "@/components/frame/NotFound";
+import { VerbPage } from "@/components/verbs/VerbPage";
+import { TENSES } from "@/constants/conjugation";
+import { VERBS } from "@/course/verbs";
+import { useRouteItem } from "@/hooks/useRouteItem";
+
+export default function VerbRoute(): ReactNode {
+  const { tense } = useLocalSearchParams();
+  const verb = useRouteItem(VERBS);
+  if (!verb) return <NotFound />;
+  return <VerbPage verb={verb} tense={TENSES.find((name) => name === tense) ?? "presente"} />;
+}

@@ -1,0 +1,1 @@
+export { ChooseForms as default } from "@/components/verbs/ChooseForms";

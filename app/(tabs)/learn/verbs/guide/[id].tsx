@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+
+import { NotFound } from "@/components/frame/NotFound";
+import { Guide } from "@/components/grammar/Guide";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { GUIDES } from "@/course/guides";
+import { useLeave } from "@/hooks/useLeave";
+import { useRouteItem } from "@/hooks/useRouteItem";
+
+export default function GuideRoute(): ReactNode {
+  const { strings } = usePreferences();
+  const leave = useLeave("/learn/verbs");
+  const guide = useRouteItem(GUIDES);
+  if (!guide) return <NotFound />;
+  return <Guide guide={guide} onFinish={leave} finishLabel={strings.verbs.markRead} />;
+}

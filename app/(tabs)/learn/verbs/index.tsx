@@ -1,0 +1,1 @@
+export { VerbList as default } from "@/components/verbs/VerbList";

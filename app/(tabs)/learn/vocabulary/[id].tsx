@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { NotFound } from "@/components/frame/NotFound";
+import { WordBrowser } from "@/components/words/WordBrowser";
+import { VocabularyProvider } from "@/contexts/VocabularyContext";
+import { CATEGORIES } from "@/course/categories";
+import { findById } from "@/course/lookup";
+
+export default function WordListRoute(): ReactNode {
+  const { id } = useLocalSearchParams();
+  const scope = id === "all" ? id : findById(CATEGORIES, id);
+  if (!scope) return <NotFound />;
+  return (
+    <VocabularyProvider>
+      <WordBrowser scope={scope} />
+    </VocabularyProvider>
+  );
+}

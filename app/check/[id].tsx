@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+
+import { NotFound } from "@/components/frame/NotFound";
+import { GrammarCheck } from "@/components/grammar/GrammarCheck";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { TOPICS } from "@/course/grammar";
+import { useLeave } from "@/hooks/useLeave";
+import { useRouteItem } from "@/hooks/useRouteItem";
+
+export default function CheckRoute(): ReactNode {
+  const { strings } = usePreferences();
+  const leave = useLeave("/learn/grammar");
+  const topic = useRouteItem(TOPICS);
+  if (!topic) return <NotFound />;
+  return <GrammarCheck key={topic.id} topic={topic} onFinish={leave} finishLabel={strings.done} />;
+}

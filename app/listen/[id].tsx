@@ -1,0 +1,27 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { NotFound } from "@/components/frame/NotFound";
+import { Listening } from "@/components/listening/Listening";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { EXERCISES } from "@/course/listening";
+import { useLeave } from "@/hooks/useLeave";
+import { useRouteItem } from "@/hooks/useRouteItem";
+
+export default function ListenRoute(): ReactNode {
+  const { strings } = usePreferences();
+  const router = useRouter();
+  const leave = useLeave("/learn/listening");
+  const exercise = useRouteItem(EXERCISES);
+  if (!exercise) return <NotFound />;
+
+  const next = EXERCISES.at(EXERCISES.indexOf(exercise) + 1);
+  return (
+    <Listening
+      key={exercise.id}
+      exercise={exercise}
+      onFinish={next ? () => router.replace(`/listen/${next.id}`) : leave}
+      finishLabel={next ? strings.listening.nextExercise : strings.done}
+    />
+  );
+}

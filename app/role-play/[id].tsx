@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+
+import { RolePlay } from "@/components/dialogues/RolePlay";
+import { NotFound } from "@/components/frame/NotFound";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { DIALOGUES } from "@/course/dialogues";
+import { useLeave } from "@/hooks/useLeave";
+import { useRouteItem } from "@/hooks/useRouteItem";
+
+export default function RolePlayRoute(): ReactNode {
+  const { strings } = usePreferences();
+  const leave = useLeave("/learn/dialogues");
+  const dialogue = useRouteItem(DIALOGUES);
+  if (!dialogue) return <NotFound />;
+  return (
+    <RolePlay key={dialogue.id} dialogue={dialogue} onFinish={leave} finishLabel={strings.done} />
+  );
+}

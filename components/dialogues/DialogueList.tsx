@@ -1,0 +1,64 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Box } from "@/components/ui/Box";
+import { Panes } from "@/components/ui/Grid";
+import { Group, Section } from "@/components/ui/Group";
+import { Icon } from "@/components/ui/Icon";
+import { Row, StatusMark } from "@/components/ui/Row";
+import { Screen } from "@/components/ui/Screen";
+import { DIALOGUE_EMBLEMS } from "@/constants/emblems";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { DIALOGUES } from "@/course/dialogues";
+import { countRecorded } from "@/course/lookup";
+import { useProgress } from "@/hooks/useProgress";
+import type { Dialogue } from "@/types/content";
+
+export function DialogueList(): ReactNode {
+  const { strings, titleOf } = usePreferences();
+  const { dialogues } = strings;
+  const router = useRouter();
+  const records = useProgress("dialogues");
+
+  const area = (name: Dialogue["area"]): ReactNode => (
+    <Section label={dialogues.areas[name]}>
+      <Group>
+        {DIALOGUES.filter((dialogue) => dialogue.area === name).map((dialogue) => (
+          <Row
+            key={dialogue.id}
+            title={titleOf(dialogue)}
+            detail={`${dialogues.lineCount(dialogue.lines.length)} · ${dialogues.registers[dialogue.register]}`}
+            emblem={<Icon name={DIALOGUE_EMBLEMS[dialogue.id]} />}
+            status={
+              records[dialogue.id] && (
+                <Box row gap={6}>
+                  {records[dialogue.id]?.rolePlayed && (
+                    <StatusMark icon="masks" tone="accent" label={dialogues.rolePlayed} />
+                  )}
+                  <StatusMark icon="correct" label={strings.done} />
+                </Box>
+              )
+            }
+            onPress={() => router.navigate(`/learn/dialogues/${dialogue.id}`)}
+          />
+        ))}
+      </Group>
+    </Section>
+  );
+
+  return (
+    <Screen
+      title={strings.places.dialogues}
+      backTo="/learn"
+      aside={strings.doneOf(countRecorded(DIALOGUES, records), DIALOGUES.length)}
+    >
+      <Panes>
+        {area("everyday")}
+        <>
+          {area("travel")}
+          {area("work")}
+        </>
+      </Panes>
+    </Screen>
+  );
+}

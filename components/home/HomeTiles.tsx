@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { Grid } from "@/components/ui/Grid";
+import { PlaceTile } from "@/components/ui/Places";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { CELLS } from "@/course/verbs";
+import { useDailyQuizState } from "@/hooks/useDailyQuizState";
+import { useDeck } from "@/hooks/useDeck";
+import { useLayout } from "@/hooks/useLayout";
+import { useProgress } from "@/hooks/useProgress";
+import { useSections } from "@/hooks/useSections";
+import { cellsAt } from "@/rules/mastery";
+
+const CARDS_A_MINUTE = 5;
+
+export function HomeTiles(): ReactNode {
+  const { strings } = usePreferences();
+  const { review } = strings;
+  const { wide } = useLayout();
+  const { deck, due } = useDeck();
+  const daily = useDailyQuizState();
+  const sections = useSections();
+  const missedForms = cellsAt("missed", CELLS, useProgress("forms")).length;
+  const nothingDue = deck.length === 0 ? review.noCards.title : review.caughtUp;
+
+  return (
+    <Grid columns={wide ? 4 : 2}>
+      <PlaceTile
+        place="review"
+        title={review.dueCards(due.length)}
+        detail={
+          due.length > 0 ? review.minutes(Math.ceil(due.length / CARDS_A_MINUTE)) : nothingDue
+        }
+      />
+      <PlaceTile place="daily" detail={daily.detail} />
+      <PlaceTile place="listening" detail={sections.listening.detail} />
+      <PlaceTile
+        place="typing"
+        detail={missedForms > 0 ? strings.typing.toRevisit(missedForms) : strings.typing.oneRound}
+      />
+      <PlaceTile place="lessons" detail={sections.lessons.detail} />
+      <PlaceTile place="vocabulary" detail={sections.vocabulary.detail} />
+      <PlaceTile place="grammar" detail={sections.grammar.detail} />
+      <PlaceTile place="dialogues" detail={sections.dialogues.detail} />
+    </Grid>
+  );
+}

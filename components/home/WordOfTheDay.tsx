@@ -1,0 +1,69 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { PlayButton } from "@/components/audio/PlayButton";
+import { Box, Card } from "@/components/ui/Box";
+import { Sentence } from "@/components/ui/Marked";
+import { Label, Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { Headword, WordKind } from "@/components/words/WordEntry";
+import { GUTTER, TOUCH_TARGET } from "@/constants/layout";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { useVocabulary, VocabularyProvider } from "@/contexts/VocabularyContext";
+import { clipOf } from "@/course/clips";
+import { useNow } from "@/hooks/useProgress";
+import { dayNumber, wordOfTheDay } from "@/rules/words";
+
+function Entry({ day }: { day: number }): ReactNode {
+  const { language } = usePreferences();
+  const router = useRouter();
+  const word = wordOfTheDay(useVocabulary(), day);
+  return (
+    <>
+      <Touchable
+        gap={4}
+        onPress={() => router.navigate(`/learn/vocabulary/word/${word.id}`, { withAnchor: true })}
+      >
+        <Box style={styles.headword}>
+          <Headword word={word} />
+        </Box>
+        <Text>
+          <WordKind word={word} />
+          {language === "en" && `  ${word.glossEn}`}
+        </Text>
+        <Text size="small" lang="es">
+          {word.definitionEs}
+        </Text>
+        {word.examples.map(({ es }) => (
+          <Sentence key={es} size="small" tone="muted" italic>
+            {es}
+          </Sentence>
+        ))}
+      </Touchable>
+      <Box style={styles.play}>
+        <PlayButton clip={clipOf.word(word)} text={word.headword} />
+      </Box>
+    </>
+  );
+}
+
+export function WordOfTheDay(): ReactNode {
+  const { strings } = usePreferences();
+  const day = dayNumber(useNow());
+  return (
+    <Card gap={0} style={styles.card}>
+      <Label>{strings.words.ofTheDay}</Label>
+      <VocabularyProvider>
+        <Entry day={day} />
+      </VocabularyProvider>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // About the height of a loaded word, so that the tiles below hardly move when it arrives.
+  card: { flexGrow: 1, minHeight: 220 },
+  headword: { paddingRight: TOUCH_TARGET },
+  play: { position: "absolute", top: GUTTER, right: GUTTER },
+});

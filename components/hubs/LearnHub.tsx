@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Box } from "@/components/ui/Box";
+import { Grid } from "@/components/ui/Grid";
+import { Group } from "@/components/ui/Group";
+import { PlaceRow, PlaceTile } from "@/components/ui/Places";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { useLayout } from "@/hooks/useLayout";
+import { SECTIONS, useSections } from "@/hooks/useSections";
+
+export function LearnHub(): ReactNode {
+  const { strings } = usePreferences();
+  const { wide } = useLayout();
+  const sections = useSections();
+  const Entry = wide ? PlaceTile : PlaceRow;
+
+  const entries = SECTIONS.map((section) => (
+    <Entry key={section} place={section} detail={strings.sections[section]}>
+      <Box gap={4} style={wide ? styles.inTile : styles.inRow}>
+        <ProgressBar fraction={sections[section].fraction} />
+        <Text size="caption">{sections[section].detail}</Text>
+      </Box>
+    </Entry>
+  ));
+
+  return (
+    <Screen title={strings.tabs.learn}>
+      {wide ? <Grid columns={2}>{entries}</Grid> : <Group>{entries}</Group>}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ inRow: { marginTop: 8 }, inTile: { marginTop: 36 } });

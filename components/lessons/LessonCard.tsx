@@ -1,0 +1,46 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Box, Card } from "@/components/ui/Box";
+import { Button } from "@/components/ui/Button";
+import { Message } from "@/components/ui/Message";
+import { Label, Text } from "@/components/ui/Text";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { LESSONS } from "@/course/lessons";
+import { useProgress } from "@/hooks/useProgress";
+import { pendingLesson, percentDone, stepsDoneOf } from "@/rules/lessons";
+
+import { StepLine } from "./StepLine";
+
+/** The lesson that Continue opens. */
+export function LessonCard(): ReactNode {
+  const { strings, titleOf } = usePreferences();
+  const { lessons, percent } = strings;
+  const router = useRouter();
+  const records = useProgress("lessons");
+  const lesson = pendingLesson(LESSONS, records);
+  const course = `${lessons.course} ${percent(percentDone(LESSONS, records))}`;
+
+  if (!lesson) {
+    return (
+      <Message icon="flag" title={course} text={lessons.keepReviewing}>
+        <Button label={strings.review.start} onPress={() => router.navigate("/review")} />
+      </Message>
+    );
+  }
+  return (
+    <Card gap={14}>
+      <Box gap={2}>
+        <Box spread wrap>
+          <Label>{`${lessons.number(lesson.order)} · ${percent(percentDone([lesson], records))}`}</Label>
+          <Label>{course}</Label>
+        </Box>
+        <Text role="heading" aria-level={2} size="heading" strong>
+          {titleOf(lesson)}
+        </Text>
+      </Box>
+      <StepLine lesson={lesson} stepsDone={stepsDoneOf(lesson, records)} />
+      <Button label={strings.continue} onPress={() => router.navigate(`/lesson/${lesson.id}`)} />
+    </Card>
+  );
+}

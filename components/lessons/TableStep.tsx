@@ -1,0 +1,37 @@
+import { upperFirst } from "es-toolkit/string";
+import type { ReactNode } from "react";
+
+import { ActionCard } from "@/components/ui/ActionCard";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { VerbHeading, VerbTable } from "@/components/verbs/VerbTable";
+import { TENSE_NAMES } from "@/constants/conjugation";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import type { Tense, Verb } from "@/types/content";
+
+export function TableStep({
+  verb,
+  tense,
+  onPractise,
+}: {
+  verb: Verb;
+  tense: Tense;
+  onPractise: () => void;
+}): ReactNode {
+  const { strings } = usePreferences();
+  return (
+    <Screen
+      title={upperFirst(TENSE_NAMES[tense])}
+      column
+      phase="table"
+      footer={
+        <ActionCard>
+          <Button label={strings.verbs.practiseTyping} onPress={onPractise} />
+        </ActionCard>
+      }
+    >
+      <VerbHeading verb={verb} />
+      <VerbTable verb={verb} tense={tense} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Box, Card } from "@/components/ui/Box";
+import { Grid } from "@/components/ui/Grid";
+import { Text } from "@/components/ui/Text";
+import { usePreferences } from "@/contexts/PreferencesContext";
+import { LESSONS } from "@/course/lessons";
+import { useDeck } from "@/hooks/useDeck";
+import { useProgress } from "@/hooks/useProgress";
+import { countDone } from "@/rules/lessons";
+import { isMastered } from "@/rules/scheduling";
+import { visibleStreak } from "@/rules/streak";
+
+export function Figures(): ReactNode {
+  const { strings } = usePreferences();
+  const { figures } = strings.progress;
+  const { deck, now } = useDeck();
+  const stats = useProgress("stats");
+  const lessons = useProgress("lessons");
+  const values: [string, number][] = [
+    [figures.streak, visibleStreak(stats, now)],
+    [figures.bestStreak, stats.bestStreak],
+    [figures.lessons, countDone(LESSONS, lessons)],
+    [figures.mastered, deck.filter(({ card }) => isMastered(card)).length],
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <Grid columns={4} gap={2}>
+        {values.map(([label, value]) => (
+          <Box key={label} accessible role="group" aria-label={`${label}: ${value}`}>
+            <Text size="display" strong centred>
+              {strings.number(value)}
+            </Text>
+            <Text size="caption" tone="muted" centred>
+              {label}
+            </Text>
+          </Box>
+        ))}
+      </Grid>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: 4, paddingVertical: 14 } });
