@@ -19,6 +19,13 @@ export type Snapshot = {
   damaged: boolean;
 };
 
+/** A card made while the deck could not be read must not replace the one with the word's history. */
+function sparingCards(saved: Progress, changes: Changes): Changes {
+  if (!changes.cards) return changes;
+  const added = Object.entries(changes.cards).filter(([wordId]) => !saved.cards[wordId]);
+  return { ...changes, cards: Object.fromEntries(added) };
+}
+
 /** Holds the learner's progress in memory and keeps storage in step, one save at a time. */
 export class ProgressStore {
   private snapshot: Snapshot = {
@@ -88,8 +95,12 @@ export class ProgressStore {
     if (typeof loaded === "string") return loaded;
 
     this.journal = loaded.journal;
+    // A reset that was cut off has yet to delete the old records.
+    if (loaded.journal.reset) this.unsaved = true;
     let { progress } = loaded;
-    for (const update of this.waiting) progress = this.apply(progress, update(progress));
+    for (const update of this.waiting) {
+      progress = this.apply(progress, sparingCards(loaded.progress, update(progress)));
+    }
     this.waiting = undefined;
     this.publish({ progress, damaged: loaded.damaged });
     return undefined;

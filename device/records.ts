@@ -8,6 +8,8 @@ import { decodeRecord, encodeRecord, type StoredRecord } from "./storedFormat";
 /** `journal` holds the last changes, which may not have reached their pages. */
 export type Loaded = { progress: Progress; journal: StoredRecord; damaged: boolean };
 
+type Found = { key: string; text: string | null; record: ReturnType<typeof decodeRecord> };
+
 async function countSetAside(storage: Storage): Promise<number> {
   let count = 0;
   while ((await storage.get(damagedKey(count))) !== null) count += 1;
@@ -19,24 +21,28 @@ async function setAside(storage: Storage, key: string, text: string | null): Pro
   await storage.remove(key);
 }
 
+async function find(storage: Storage, key: string): Promise<Found> {
+  const text = await storage.get(key).catch(() => storage.get(key));
+  return { key, text, record: text === null ? { rows: {} } : decodeRecord(text) };
+}
+
+function recordOf({ record }: Found): StoredRecord {
+  return typeof record === "string" ? { rows: {} } : record;
+}
+
 /** Rejects if any key cannot be read, and touches nothing if a later release wrote one. */
 export async function loadRecords(storage: Storage): Promise<Loaded | "newer"> {
-  const keys = [JOURNAL_KEY, ...PAGE_KEYS];
-  const texts = await Promise.all(
-    keys.map((key) => storage.get(key).catch(() => storage.get(key)))
-  );
-  const decoded = texts.map((text) => (text === null ? { rows: {} } : decodeRecord(text)));
-  if (decoded.includes("newer")) return "newer";
+  const latest = await find(storage, JOURNAL_KEY);
+  const journal = recordOf(latest);
+  // Pages that a reset has yet to delete count for nothing, whatever state they are in.
+  const pageKeys = journal.reset ? [] : PAGE_KEYS;
+  const found = [...(await Promise.all(pageKeys.map((key) => find(storage, key)))), latest];
+  if (found.some(({ record }) => record === "newer")) return "newer";
 
-  for (const [index, record] of decoded.entries()) {
-    if (record === "damaged") await setAside(storage, keys[index], texts[index]);
-  }
-  const [journal, ...pages] = decoded.map((record): StoredRecord =>
-    typeof record === "string" ? { rows: {} } : record
-  );
-  const records = journal.reset ? [journal] : [...pages, journal];
-  const progress = applyChanges(NEW_PROGRESS, mergeChanges(...records.map(({ rows }) => rows)));
-  return { progress, journal, damaged: decoded.includes("damaged") };
+  const damaged = found.filter(({ record }) => record === "damaged");
+  for (const { key, text } of damaged) await setAside(storage, key, text);
+  const rows = mergeChanges(...found.map((each) => recordOf(each).rows));
+  return { progress: applyChanges(NEW_PROGRESS, rows), journal, damaged: damaged.length > 0 };
 }
 
 /**

@@ -31,7 +31,8 @@ function table<Row>(
   return schema.record(string(), schema.nullable(row));
 }
 
-const tables = object({
+// Strict, or a page whose table name is damaged would pass for an empty one and be written over.
+const tables = schema.strictObject({
   stats: object({
     totalPoints: count,
     currentStreak: count,
