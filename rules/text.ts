@@ -8,11 +8,11 @@ export function tidy(text: string): string {
     .trim();
 }
 
-/** Takes the marks off vowels. The ñ is a letter of its own and stays. */
+/** Takes the marks off vowels and y. The ñ is a letter of its own and stays. */
 export function withoutAccents(text: string): string {
   return text
     .normalize("NFD")
-    .replace(/([aeiou])[\u0300-\u036F]+/g, "$1")
+    .replace(/([aeiouy])[\u0300-\u036F]+/g, "$1")
     .normalize("NFC");
 }
 
