@@ -3,6 +3,8 @@ import type { TypingChoice, TypingMode } from "@/types/progress";
 
 import { cellsOf } from "./verbs";
 
+const MODES: TypingMode[] = ["conjugate", "dictation"];
+
 type Address = Partial<Record<"verb" | "tense" | "person" | "mode", unknown>>;
 
 /**
@@ -15,7 +17,7 @@ export function roundAt(
 ): { plan: RoundPlan; mode: TypingMode } | undefined {
   const { verb, tense, person } = address;
   const choice: Partial<TypingChoice> = verb || tense ? {} : remembered;
-  const mode = address.mode === "dictation" ? "dictation" : (choice.mode ?? "conjugate");
+  const mode = MODES.find((known) => known === address.mode) ?? choice.mode ?? "conjugate";
   const pool = cellsOf({
     ...choice,
     mode,

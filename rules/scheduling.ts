@@ -17,7 +17,9 @@ export function newCard(now: Date): ReviewCard {
 
 export function nextInterval(card: ReviewCard, grade: Grade): number {
   if (grade === "again" || card.repetitions === 0) return 1;
-  return card.repetitions === 1 ? 6 : Math.round(card.intervalDays * card.ease);
+  if (card.repetitions === 1) return 6;
+  // In whole hundredths, because floating point makes 25 × 2.26 a little less than 56.5.
+  return Math.round((card.intervalDays * Math.round(card.ease * 100)) / 100);
 }
 
 export function schedule(card: ReviewCard, grade: Grade, now: Date): ReviewCard {
