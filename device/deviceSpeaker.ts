@@ -12,7 +12,8 @@ async function prepareSession(): Promise<void> {
   if (Platform.OS !== "ios") return;
   // The volume module resets the audio category when it starts, so it goes first.
   await isMuted?.();
-  await setAudioModeAsync({ playsInSilentMode: true });
+  // The session stays active between clips, so in any other mode music would never come back.
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
 }
 
 export const deviceSpeaker: Speaker = {
