@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { Box } from "@/components/ui/Box";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { offlineCopy } from "@/device/offlineCopy";
 
 import { Notices } from "./Notices";
 import { ToastView } from "./ToastView";
@@ -14,7 +15,10 @@ export function AppFrame(): ReactNode {
   const { dark, colours } = usePreferences();
   const base = dark ? DarkTheme : DefaultTheme;
 
-  useEffect(() => hideSplash(), []);
+  useEffect(() => {
+    hideSplash();
+    offlineCopy.start();
+  }, []);
 
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colours.page } }}>

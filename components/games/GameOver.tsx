@@ -49,7 +49,7 @@ export function GameOver({ game, result: { score, missed }, rank, onPlay }: Prop
                 <Text strong centred={!rank}>
                   {medal}
                 </Text>
-                <Text size="small" tone="muted">
+                <Text size="small" tone="muted" centred={!rank}>
                   {rank ? games.rank(rank) : games.unranked}
                 </Text>
               </Box>

@@ -30,20 +30,18 @@ type TileProps = { pick: Pick; state: OptionState; shortcut: string; onPress: ()
 
 function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): ReactNode {
   const { language } = usePreferences();
-  const { narrow, wide } = useLayout();
+  const { narrow } = useLayout();
   const cleared = state === "correct";
   const clearing = useAnimatedStyle(() => ({
     opacity: withDelay(FADE_MILLISECONDS, withTiming(cleared ? 0 : 1)),
     transform: [{ scale: withDelay(FADE_MILLISECONDS, withTiming(cleared ? 0.8 : 1)) }],
   }));
   const spanish = side === "words";
-  const cramped = !wide && (narrow || (!spanish && language === "es"));
+  const definition = !spanish && language === "es";
+  const sizes = narrow ? (["small", "caption"] as const) : (["body", "small"] as const);
 
   return (
-    <Animated.View
-      aria-hidden={cleared}
-      style={[{ flex: !spanish && language === "es" ? 1.35 : 1 }, clearing]}
-    >
+    <Animated.View aria-hidden={cleared} style={[{ flex: definition ? 1.35 : 1 }, clearing]}>
       <Touchable
         row
         gap={4}
@@ -57,7 +55,7 @@ function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): Re
       >
         <KeyHint>{shortcut}</KeyHint>
         <Text
-          size={cramped ? "caption" : "small"}
+          size={sizes[language === "es" ? 1 : 0]}
           strong={spanish}
           lang={spanish ? "es" : language}
           centred

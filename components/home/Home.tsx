@@ -13,6 +13,7 @@ import { standingOf } from "@/rules/levels";
 import { visibleStreak } from "@/rules/streak";
 
 import { HomeTiles } from "./HomeTiles";
+import { OfflineDownload } from "./OfflineDownload";
 import { WordOfTheDay } from "./WordOfTheDay";
 
 /** In Spain the afternoon begins with lunch, at two. */
@@ -59,6 +60,7 @@ export function Home(): ReactNode {
         <LessonCard />
         <WordOfTheDay />
       </Panes>
+      <OfflineDownload />
       <HomeTiles />
     </Screen>
   );

@@ -34,7 +34,7 @@ export function Figures(): ReactNode {
               {strings.number(value)}
             </Text>
             <Text size="caption" tone="muted" centred>
-              {label}
+              {label.replace(" ", "\n")}
             </Text>
           </Box>
         ))}

@@ -11,13 +11,12 @@ import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import type { Cell } from "@/types/content";
 
-type Props = { cell: Cell; spoken: boolean; secondTry: boolean; compact: boolean };
+type Props = { cell: Cell; spoken: boolean; compact: boolean };
 
-export function TypingPrompt({ cell, spoken, secondTry, compact }: Props): ReactNode {
+export function TypingPrompt({ cell, spoken, compact }: Props): ReactNode {
   const { typing } = usePreferences().strings;
   const { verb, person, tense } = cell;
   const size = compact ? "small" : "body";
-  const again = secondTry && !compact && <Pill icon="replay">{typing.secondTry}</Pill>;
 
   return (
     <Box centred wrap={compact} gap={compact ? 6 : 10} style={!compact && styles.roomy}>
@@ -33,7 +32,6 @@ export function TypingPrompt({ cell, spoken, secondTry, compact }: Props): React
               size={compact ? undefined : 64}
               autoplay
             />
-            {again}
           </Box>
           {!compact && <SoundHint />}
         </>
@@ -62,7 +60,6 @@ export function TypingPrompt({ cell, spoken, secondTry, compact }: Props): React
             <Pill size={size} lang="es">
               {TENSE_NAMES[tense]}
             </Pill>
-            {again}
           </Box>
         </>
       )}

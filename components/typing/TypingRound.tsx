@@ -76,7 +76,6 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
         key={position}
         cell={cell}
         spoken={mode === "dictation" && !verdict}
-        secondTry={secondTry}
         compact={cramped || (short && explaining)}
       />
       <AnswerField
@@ -101,7 +100,7 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
     <Screen
       title={title}
       closeTo="/learn/verbs"
-      aside={strings.countOf(position + 1, queue.length)}
+      aside={secondTry ? strings.typing.secondTry : strings.countOf(position + 1, cells.length)}
       progress={answers.length / queue.length}
       column={!sideBySide}
       phase={position + answers.length}

@@ -64,7 +64,7 @@ export function Hairline(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   spread: { justifyContent: "space-between" },
-  wrap: { flexWrap: "wrap" },
+  wrap: { flexWrap: "wrap", alignContent: "center" },
   centred: { alignItems: "center", justifyContent: "center" },
   grow: { flex: 1 },
   card: { borderRadius: RADIUS.card, padding: GUTTER },

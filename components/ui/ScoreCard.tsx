@@ -19,7 +19,7 @@ export function ScoreCard({ score, total, detail, children }: Props): ReactNode 
 
   return (
     <Appear spring>
-      <Card wrap gap={0} style={styles.card}>
+      <Card wrap gap={undefined} style={styles.card}>
         <Text size="score" strong>{`${score}/${total}`}</Text>
         <Box gap={2} style={styles.words}>
           <Text strong>{headline}</Text>

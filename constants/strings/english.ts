@@ -81,6 +81,11 @@ export const ENGLISH = {
     title: "Andén is open in another tab",
     text: "Only one tab at a time can save your progress. Close the other one and this one will carry on.",
   },
+  offline: {
+    saving: "Saving for offline use",
+    ready: "Andén now works offline",
+    failed: "The offline copy is not complete. It carries on the next time you open Andén online.",
+  },
   storage: {
     writeFailed: "Your latest progress could not be saved. Check that the device has free space.",
     readFailed:
@@ -285,7 +290,7 @@ export const ENGLISH = {
     doneToday: "Done today",
     replay: "Today's quiz has already counted, so a replay earns no points.",
     hardestWords: "Your hardest words",
-    randomWords: "Random words, until you have 4 cards",
+    randomWords: "Random words for now",
     wordsAsked: "Words in this quiz",
   },
   grammar: { takeCheck: (questions: number) => `Take the ${questions}-question check` },
@@ -404,9 +409,9 @@ export const ENGLISH = {
     topLevel: "You have reached the top level.",
     streak: "Streak",
     figures: {
-      streak: "day streak",
+      streak: "current streak",
       bestStreak: "best streak",
-      lessons: "lessons done",
+      lessons: "lessons completed",
       mastered: "words mastered",
     },
     chart: "Points per day",

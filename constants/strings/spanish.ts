@@ -82,6 +82,12 @@ export const SPANISH: Strings = {
     title: "Andén está abierto en otra pestaña",
     text: "Solo una pestaña puede guardar tu progreso. Cierra la otra y podrás seguir en esta.",
   },
+  offline: {
+    saving: "Guardando para usar sin conexión",
+    ready: "Andén ya funciona sin conexión",
+    failed:
+      "La copia sin conexión está incompleta. Seguirá la próxima vez que abras Andén con internet.",
+  },
   storage: {
     writeFailed:
       "No se ha podido guardar tu último avance. Comprueba que queda espacio en el dispositivo.",
@@ -290,7 +296,7 @@ export const SPANISH: Strings = {
     doneToday: "Hecho por hoy",
     replay: "El test de hoy ya ha contado, así que repetirlo no da puntos.",
     hardestWords: "Las palabras que más te cuestan",
-    randomWords: "Palabras al azar, hasta tener 4 tarjetas",
+    randomWords: "De momento, palabras al azar",
     wordsAsked: "Palabras del test",
   },
   grammar: { takeCheck: (questions) => `Hacer la prueba de ${questions} preguntas` },
