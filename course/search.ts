@@ -4,19 +4,27 @@ import type { Word } from "@/types/content";
 
 export const LONGEST_QUERY = 60;
 
-/** A word's folded spellings between bars, the headword first: "|arbol|tree|tree|". */
-const keys = new WeakMap<Word, string>();
+/** A word's folded spellings: "|arbol|" and "|tree| tree", the whole gloss after its senses. */
+type Keys = { spanish: string; english: string };
 
-function keyOf(word: Word): string {
-  let key = keys.get(word);
-  if (key === undefined) {
-    key = `|${[fold(word.headword), ...sensesOf(word), fold(word.glossEn)].join("|")}|`;
-    keys.set(word, key);
+const keys = new WeakMap<Word, Keys>();
+
+function keysOf(word: Word): Keys {
+  let found = keys.get(word);
+  if (!found) {
+    const english = `|${sensesOf(word).join("|")}| ${fold(word.glossEn)}`;
+    found = { spanish: `|${fold(word.headword)}|`, english };
+    keys.set(word, found);
   }
-  return key;
+  return found;
 }
 
-/** Exact matches, then prefixes, then the rest. An empty query matches every word. */
+/** Folds the words ahead of time, so that the first keystroke is as quick as the rest. */
+export function prepareSearch(words: Word[]): void {
+  words.forEach(keysOf);
+}
+
+/** Exact matches, then prefixes, then the rest; within each, Spanish before English. */
 export function searchWords(words: Word[], query: string): Word[] {
   const whole = fold(query.replaceAll("|", "/"));
   if (whole === "") return words;
@@ -25,14 +33,17 @@ export function searchWords(words: Word[], query: string): Word[] {
   const patterns = [`|${whole}|`, `|${bare}|`, `|${whole}`, `|${bare}`, ` ${bare}`, bare];
   const asTyped = withoutLead(tidy(query));
 
-  const ranks = patterns.map((): Word[] => []);
+  const ranks = patterns.map((): Word[][] => [[], []]);
   for (const word of words) {
-    const key = keyOf(word);
-    if (!key.includes(bare)) continue;
-    const rank = ranks[patterns.findIndex((pattern) => key.includes(pattern))];
+    const { spanish, english } = keysOf(word);
+    if (!spanish.includes(bare) && !english.includes(bare)) continue;
+    const best = patterns.findIndex(
+      (pattern) => spanish.includes(pattern) || english.includes(pattern)
+    );
+    const rank = ranks[best][spanish.includes(patterns[best]) ? 0 : 1];
     // Someone who types papá with its accent wants it before papa.
     if (word.headword === asTyped) rank.unshift(word);
     else rank.push(word);
   }
-  return ranks.flat();
+  return ranks.flat(2);
 }

@@ -18,7 +18,7 @@ export const CAPSULE_CLEARANCE = 72;
 /** The web's tab bar: a floating capsule, or a side rail on a large screen. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { strings } = usePreferences();
-  const { rail, largeText } = useLayout();
+  const { rail, narrow, largeText } = useLayout();
 
   const tabs = TABS.map(({ route, title, icon, selectedIcon }, index) => {
     const selected = state.index === index;
@@ -45,7 +45,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       >
         <Icon name={selected ? selectedIcon : icon} tone={tone} size={22} />
         {(rail || !largeText) && (
-          <Text size={rail ? "body" : "caption"} tone={tone} strong={selected}>
+          <Text
+            size={rail ? "body" : "caption"}
+            tone={tone}
+            strong={selected}
+            style={narrow && styles.tightLabel}
+          >
             {strings.tabs[title]}
           </Text>
         )}
@@ -83,8 +88,9 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   capsule: { width: "100%", maxWidth: 480, padding: 4, borderWidth: 1, borderRadius: RADIUS.pill },
+  tightLabel: { fontSize: 12 },
   capsuleTab: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 52,
     alignItems: "center",
     justifyContent: "center",

@@ -16,12 +16,17 @@ import type { Game } from "@/types/progress";
 
 export type GameProps = { seed: number; onEnd: (result: GameResult) => void };
 
-type Props = Pick<ScreenProps, "children" | "footer" | "phase"> & { game: Game; clock: GameClock };
+type Props = Pick<ScreenProps, "children" | "footer" | "phase"> & {
+  game: Game;
+  clock: GameClock;
+  /** Pills above the board. They move into the header when height is scarce. */
+  status?: ReactNode;
+};
 
 /** What every running game has: a pause that hides the board, and no toasts over its controls. */
-export function GameFrame({ game, clock, children, footer, phase }: Props): ReactNode {
+export function GameFrame({ game, clock, status, children, footer, phase }: Props): ReactNode {
   const { strings } = usePreferences();
-  const { short } = useLayout();
+  const { short, sideways } = useLayout();
   const { hold } = useToaster();
   const { running } = clock;
 
@@ -38,7 +43,15 @@ export function GameFrame({ game, clock, children, footer, phase }: Props): Reac
       closeTo="/practice"
       aside={
         running && (
-          <IconButton icon="pause" label={strings.audio.pause} fill="card" onPress={clock.pause} />
+          <Box row gap={6}>
+            {sideways && status}
+            <IconButton
+              icon="pause"
+              label={strings.audio.pause}
+              fill="card"
+              onPress={clock.pause}
+            />
+          </Box>
         )
       }
       column={!short}
@@ -51,6 +64,11 @@ export function GameFrame({ game, clock, children, footer, phase }: Props): Reac
         </Message>
       )}
       <Box gap={short ? 8 : 16} style={joinStyles(styles, "board", { hidden: !running })}>
+        {!sideways && status && (
+          <Box wrap centred gap={6}>
+            {status}
+          </Box>
+        )}
         {children}
       </Box>
     </Screen>

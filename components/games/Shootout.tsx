@@ -77,6 +77,22 @@ export function Shootout({ seed, onEnd }: GameProps): ReactNode {
   return (
     <GameFrame
       game="shootout"
+      status={
+        <>
+          <Box row gap={4} accessible role="img" aria-label={games.lives(lives)}>
+            {Array.from({ length: LIVES }, (_item, life) => (
+              <Appear key={`${life} ${life < lives}`} spring>
+                <Icon
+                  name={life < lives ? "life" : "lifeLost"}
+                  tone={life < lives ? "incorrect" : "muted"}
+                  size={28}
+                />
+              </Appear>
+            ))}
+          </Box>
+          <Pill icon="target">{`${games.score} ${volley.score}`}</Pill>
+        </>
+      }
       clock={clock}
       footer={
         <ActionCard>
@@ -84,20 +100,6 @@ export function Shootout({ seed, onEnd }: GameProps): ReactNode {
         </ActionCard>
       }
     >
-      <Box spread>
-        <Box row gap={4} accessible role="img" aria-label={games.lives(lives)}>
-          {Array.from({ length: LIVES }, (_item, life) => (
-            <Appear key={`${life} ${life < lives}`} spring>
-              <Icon
-                name={life < lives ? "life" : "lifeLost"}
-                tone={life < lives ? "incorrect" : "muted"}
-                size={28}
-              />
-            </Appear>
-          ))}
-        </Box>
-        <Pill icon="target">{`${games.score} ${volley.score}`}</Pill>
-      </Box>
       <Box style={styles.range}>
         {question.options.map((word, lane) => (
           <Target

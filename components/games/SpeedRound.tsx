@@ -65,7 +65,7 @@ function Ring({ clock, size }: { clock: GameClock; size: number }): ReactNode {
 
 export function SpeedRound({ seed, onEnd }: GameProps): ReactNode {
   const { strings, language } = usePreferences();
-  const { short, wide } = useLayout();
+  const { short, sideways } = useLayout();
   const vocabulary = useVocabulary();
   const signal = useVerdictSignal();
   const clock = useGameClock();
@@ -83,18 +83,17 @@ export function SpeedRound({ seed, onEnd }: GameProps): ReactNode {
     if (next) signal(option === answerIndex);
   }
 
-  const sideBySide = wide && short;
   return (
     <GameFrame game="speed" clock={clock}>
-      <Box row={sideBySide} gap={8} style={styles.stage}>
-        <Box centred grow={sideBySide} gap={short ? 8 : 20} style={styles.stage}>
+      <Box row={sideways} gap={8} style={styles.stage}>
+        <Box centred grow={sideways} gap={short ? 8 : 20} style={styles.stage}>
           <Box centred row={short} gap={12}>
             <Ring clock={clock} size={short ? 72 : 148} />
             <Pill icon="bolt">{`${strings.games.score} ${volley.score}`}</Pill>
           </Box>
           <Headword word={word} centred />
         </Box>
-        <Box grow={sideBySide}>
+        <Box grow={sideways}>
           <OptionList
             choices={{
               answerIndex,

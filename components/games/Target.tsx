@@ -25,7 +25,7 @@ type Props = { lane: number; text: string; state: OptionState; moving: boolean; 
 
 /** A word that glides along its rail, as in a fairground gallery. */
 export function Target({ lane, text, state, moving, onHit }: Props): ReactNode {
-  const { wide, short } = useLayout();
+  const { sideways } = useLayout();
   const still = useReducedMotion();
   const cycle = useSharedValue(still ? 0 : lane * 0.37);
   const railWidth = useSharedValue(0);
@@ -51,7 +51,7 @@ export function Target({ lane, text, state, moving, onHit }: Props): ReactNode {
     <Box
       centred
       onLayout={({ nativeEvent }) => railWidth.set(nativeEvent.layout.width)}
-      style={wide && short ? styles.halfLane : styles.lane}
+      style={sideways ? styles.halfLane : styles.lane}
     >
       <Box fill="track" style={styles.rail} />
       <Animated.View

@@ -39,7 +39,7 @@ const FEELS = { building: "tap", skipped: "tap", wrong: "incorrect", solved: "co
 export function WordBuilder({ seed, onEnd }: GameProps): ReactNode {
   const { strings, language } = usePreferences();
   const { games } = strings;
-  const { wide, short } = useLayout();
+  const { sideways } = useLayout();
   const vocabulary = useVocabulary();
   const clock = useGameClock();
   const [{ puzzles, position }, advance] = useRound(() => ({
@@ -97,10 +97,15 @@ export function WordBuilder({ seed, onEnd }: GameProps): ReactNode {
     skipped: games.skipped,
     solved: `${strings.verdicts.correct} · +${puzzleScore(puzzle)}`,
   };
-  const sideBySide = wide && short;
   return (
     <GameFrame
       game="builder"
+      status={
+        <>
+          <Pill>{strings.countOf(position + 1, puzzles.length)}</Pill>
+          <Pill>{`${games.score} ${score}`}</Pill>
+        </>
+      }
       clock={clock}
       phase={`${position} ${over}`}
       footer={
@@ -133,12 +138,8 @@ export function WordBuilder({ seed, onEnd }: GameProps): ReactNode {
         </ActionCard>
       }
     >
-      <Box wrap centred gap={6}>
-        <Pill>{strings.countOf(position + 1, puzzles.length)}</Pill>
-        <Pill>{`${games.score} ${score}`}</Pill>
-      </Box>
-      <Box row={sideBySide} gap={8} style={styles.stage}>
-        <Box centred grow={sideBySide} style={styles.stage}>
+      <Box row={sideways} gap={8} style={styles.stage}>
+        <Box centred grow={sideways} style={styles.stage}>
           <WordKind word={word} />
           <Text
             role="heading"
@@ -150,7 +151,7 @@ export function WordBuilder({ seed, onEnd }: GameProps): ReactNode {
             {meaningOf(word, language)}
           </Text>
         </Box>
-        <Box grow={sideBySide} gap={8} style={styles.stage}>
+        <Box grow={sideways} gap={8} style={styles.stage}>
           <Box style={styles.verdict}>
             {state !== "building" && (
               <VerdictLine

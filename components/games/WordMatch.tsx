@@ -103,12 +103,17 @@ export function WordMatch({ seed, onEnd }: GameProps): ReactNode {
   }
 
   return (
-    <GameFrame game="match" clock={clock}>
-      <Box wrap centred gap={6}>
-        <Pill>{games.pairs(board.matched.length, PAIRS)}</Pill>
-        <Pill>{games.mistakes(board.mistakes.length)}</Pill>
-        <Pill>{`${seconds} s`}</Pill>
-      </Box>
+    <GameFrame
+      game="match"
+      status={
+        <>
+          <Pill>{games.pairs(board.matched.length, PAIRS)}</Pill>
+          <Pill>{games.mistakes(board.mistakes.length)}</Pill>
+          <Pill>{`${seconds} s`}</Pill>
+        </>
+      }
+      clock={clock}
+    >
       <Box gap={8} style={styles.board}>
         {board.words.map((_word, line) => (
           <Box key={line} gap={8} style={styles.line}>

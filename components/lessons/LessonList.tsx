@@ -1,11 +1,14 @@
-import { LegendList } from "@legendapp/list/react-native";
-import type { ReactNode } from "react";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { type ReactNode, useRef } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Group } from "@/components/ui/Group";
+import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
 import { GUTTER } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { LESSONS } from "@/course/lessons";
+import { LESSONS, UNITS } from "@/course/lessons";
 import { useLayout } from "@/hooks/useLayout";
 import { useProgress } from "@/hooks/useProgress";
 import { countDone, pendingLesson } from "@/rules/lessons";
@@ -16,21 +19,45 @@ import { LessonStop } from "./LessonStop";
 const ROW_HEIGHT = 72;
 
 export function LessonList(): ReactNode {
-  const { strings } = usePreferences();
+  const { strings, titleOf } = usePreferences();
   const { wide } = useLayout();
   const { bottom } = useSafeAreaInsets();
+  const list = useRef<LegendListRef>(null);
   const records = useProgress("lessons");
   const current = pendingLesson(LESSONS, records);
+
+  const overview = wide && (
+    <>
+      <LessonCard />
+      <Group>
+        {UNITS.map((unit) => {
+          const line = LESSONS.filter(({ unitId }) => unitId === unit.id);
+          return (
+            <Row
+              key={unit.id}
+              title={titleOf(unit)}
+              detail={`${unit.level} · ${strings.doneOf(countDone(line, records), line.length)}`}
+              emblem={<Text strong>{unit.order}</Text>}
+              onPress={() =>
+                list.current?.scrollToIndex({ index: LESSONS.indexOf(line[0]), animated: false })
+              }
+            />
+          );
+        })}
+      </Group>
+    </>
+  );
 
   return (
     <Screen
       title={strings.places.lessons}
       backTo="/learn"
       aside={strings.doneOf(countDone(LESSONS, records), LESSONS.length)}
-      companion={wide && <LessonCard />}
+      companion={overview}
       fixed
     >
       <LegendList
+        ref={list}
         data={LESSONS}
         extraData={records}
         keyExtractor={({ id }) => id}

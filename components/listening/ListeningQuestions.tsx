@@ -102,12 +102,8 @@ export function ListeningQuestions({
       {...header}
       phase={position}
       page={position}
-      companion={
-        <>
-          <PlayerCard timing={exercise} player={player} wayOut={wayOut} />
-          {wide && notes}
-        </>
-      }
+      pinned={<PlayerCard timing={exercise} player={player} wayOut={wayOut} />}
+      companion={wide && notes}
       footer={
         <ActionCard>
           <ButtonRow>
@@ -122,7 +118,7 @@ export function ListeningQuestions({
         </ActionCard>
       }
     >
-      <Box gap={4} style={{ marginTop: wide ? 0 : 6 }}>
+      <Box gap={4}>
         <Label>{strings.listening.questionOf(position + 1, questions.length)}</Label>
         <Text role="heading" aria-level={2} size="title" strong lang="es">
           {question.prompt}

@@ -64,14 +64,8 @@ export function ListeningResult({
     <Screen
       {...header}
       phase="result"
-      companion={
-        wide && (
-          <>
-            <PlayerCard timing={exercise} player={player} />
-            {study}
-          </>
-        )
-      }
+      pinned={wide && <PlayerCard timing={exercise} player={player} />}
+      companion={wide && study}
       footer={
         <ActionCard>
           {!wide && <PlayerStrip timing={exercise} player={player} />}
@@ -82,7 +76,12 @@ export function ListeningResult({
         </ActionCard>
       }
     >
-      <ScoreCard score={score} total={exercise.questions.length} detail={details.join(" · ")}>
+      <ScoreCard
+        compact
+        score={score}
+        total={exercise.questions.length}
+        detail={details.join(" · ")}
+      >
         <Box wrap gap={6}>
           {newBest && score > 0 && (
             <Pill icon="star" fill="page">

@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { LESSONS } from "@/course/lessons";
 import { useDeck } from "@/hooks/useDeck";
+import { useLayout } from "@/hooks/useLayout";
 import { useProgress } from "@/hooks/useProgress";
 import { countDone } from "@/rules/lessons";
 import { isMastered } from "@/rules/scheduling";
@@ -16,6 +17,7 @@ export function Figures(): ReactNode {
   const { strings } = usePreferences();
   const { figures } = strings.progress;
   const { deck, now } = useDeck();
+  const { narrow } = useLayout();
   const stats = useProgress("stats");
   const lessons = useProgress("lessons");
   const values: [string, number][] = [
@@ -27,14 +29,14 @@ export function Figures(): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Grid columns={4} gap={2}>
+      <Grid columns={narrow ? 2 : 4} gap={narrow ? 10 : 0}>
         {values.map(([label, value]) => (
           <Box key={label} accessible role="group" aria-label={`${label}: ${value}`}>
             <Text size="display" strong centred>
               {strings.number(value)}
             </Text>
             <Text size="caption" tone="muted" centred>
-              {label.replace(" ", "\n")}
+              {narrow ? label : label.replace(" ", "\n")}
             </Text>
           </Box>
         ))}

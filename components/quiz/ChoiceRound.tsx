@@ -32,7 +32,7 @@ type Props = {
 /** Multiple-choice questions with feedback after each: a quiz, or a grammar check. */
 export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: Props): ReactNode {
   const { strings } = usePreferences();
-  const { wide, short } = useLayout();
+  const { short, sideways } = useLayout();
   const turns = useTurns<{ option?: number; correct: boolean }>(
     earlier.map((correct) => ({ correct }))
   );
@@ -72,24 +72,23 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
       <OptionList choices={item} reply={reply} onChoose={choose} />
     </>
   );
-  const sideBySide = wide && short;
 
   return (
     <Screen
       {...header}
       aside={strings.countOf(position + 1, items.length)}
       progress={answers.length / items.length}
-      column={!sideBySide}
+      column={!sideways}
       phase={position + answers.length}
       page={position}
-      companion={sideBySide && question}
+      companion={sideways && question}
       footer={
         <ActionCard feedback={feedback}>
           <Button label={strings.next} disabled={!reply} onPress={turns.next} />
         </ActionCard>
       }
     >
-      {!sideBySide && question}
+      {!sideways && question}
     </Screen>
   );
 }

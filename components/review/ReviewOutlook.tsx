@@ -39,11 +39,7 @@ export function ReviewOutlook({ onStart }: { onStart: (cards: DeckCard[]) => voi
     );
   }
   if (due.length > 0) {
-    return (
-      <Message icon="cards" title={review.dueCards(due.length)} text={review.inRounds}>
-        <Button look="onCard" label={strings.anotherRound} onPress={() => onStart(due)} />
-      </Message>
-    );
+    return <Message icon="cards" title={review.dueCards(due.length)} text={review.inRounds} />;
   }
   const laterToday = dueBy(deck, endOfDay(now));
   return (

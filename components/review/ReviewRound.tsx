@@ -4,23 +4,18 @@ import { PlayButtons } from "@/components/audio/PlayButton";
 import { ActionCard } from "@/components/ui/ActionCard";
 import { Box } from "@/components/ui/Box";
 import { Button, TextButton } from "@/components/ui/Button";
-import { ScoreCard } from "@/components/ui/ScoreCard";
 import { Screen } from "@/components/ui/Screen";
-import { Summary } from "@/components/ui/Summary";
-import { WordGroup } from "@/components/words/WordGroup";
+import { TOUCH_TARGET } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { clipOf } from "@/course/clips";
 import { haptic } from "@/device/haptics";
 import { useKeys } from "@/hooks/useKeys";
-import { useLeave } from "@/hooks/useLeave";
 import { useRecord } from "@/hooks/useRecord";
 import { useRound } from "@/hooks/useRound";
 import { type DeckCard, gradeCard, regradeCard } from "@/rules/deck";
-import { POINTS } from "@/rules/points";
 import {
   canChangeLast,
-  lapsedCards,
   type ReviewAction,
   reviewQueue,
   reviewReducer,
@@ -30,7 +25,7 @@ import { type Grade, GRADES } from "@/rules/scheduling";
 
 import { Flashcard } from "./Flashcard";
 import { GradeButtons } from "./GradeButtons";
-import { ReviewOutlook } from "./ReviewOutlook";
+import { ReviewSummary } from "./ReviewSummary";
 
 type Props = { due: DeckCard[]; onStart: (cards: DeckCard[]) => void };
 
@@ -39,7 +34,6 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
   const { review } = strings;
   const { byId } = useVocabulary();
   const record = useRecord();
-  const leave = useLeave("/practice");
   const [round, advance] = useRound(() => startReview(due));
   const dispatch = (action: ReviewAction): boolean =>
     Boolean(advance((state) => reviewReducer(state, action)));
@@ -64,7 +58,6 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
     return grade && (secondLook ? pass : () => give(grade));
   });
 
-  const header = { title: strings.places.review, closeTo: "/practice" };
   const changeLast = canChangeLast(round) && (
     <Box centred>
       <TextButton
@@ -76,29 +69,7 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
     </Box>
   );
 
-  if (!current) {
-    const lapsed = lapsedCards(round);
-    return (
-      <Summary
-        {...header}
-        onFinish={leave}
-        finishLabel={strings.done}
-        result={
-          <>
-            <ScoreCard
-              score={cards.length - lapsed.length}
-              total={cards.length}
-              detail={strings.pointsEarned(cards.length * POINTS.reviewCard)}
-            />
-            {changeLast}
-          </>
-        }
-      >
-        <ReviewOutlook onStart={onStart} />
-        <WordGroup label={strings.words.missed} words={lapsed.map(({ wordId }) => byId[wordId])} />
-      </Summary>
-    );
-  }
+  if (!current) return <ReviewSummary round={round} changeLast={changeLast} onStart={onStart} />;
 
   const word = byId[current.wordId];
   const answer = secondLook ? (
@@ -108,7 +79,8 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
   );
   return (
     <Screen
-      {...header}
+      title={strings.places.review}
+      closeTo="/practice"
       aside={secondLook ? review.secondLook : strings.countOf(position + 1, cards.length)}
       progress={position / queue.length}
       column
@@ -123,7 +95,7 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
       <Box row centred gap={12}>
         <PlayButtons clip={clipOf.word(word)} text={word.headword} autoplay />
       </Box>
-      <Box style={{ minHeight: 44 }}>{changeLast}</Box>
+      <Box style={{ minHeight: TOUCH_TARGET }}>{changeLast}</Box>
     </Screen>
   );
 }

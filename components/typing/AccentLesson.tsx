@@ -55,7 +55,6 @@ function Contrast({ pair }: { pair: Spoken[] }): ReactNode {
       ))}
       <Chip
         label={strings.typing.hearBoth}
-        icon="speaker"
         fill="accentWash"
         keepsFocus
         onPress={playlist.toggleAll}

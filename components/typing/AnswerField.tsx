@@ -30,6 +30,7 @@ type Props = {
 
 export function AnswerField({ ref, text, verdict, compact, onChange, onSubmit }: Props): ReactNode {
   const { colours, strings } = usePreferences();
+  const edge = colours[verdict ?? "accent"];
   const input = useRef<TextInput>(null);
   const selection = useRef({ start: 0, end: 0 });
   // The cursor is the platform's to move, except just after an accent key.
@@ -74,7 +75,7 @@ export function AnswerField({ ref, text, verdict, compact, onChange, onSubmit }:
       }}
       style={[
         styles.field,
-        { borderColor: colours[verdict ?? "accent"], paddingVertical: compact ? 5 : 15 },
+        { borderColor: edge, outlineColor: edge, paddingVertical: compact ? 5 : 15 },
       ]}
     />
   );

@@ -30,7 +30,7 @@ type Props = ExerciseProps & { cells: Cell[]; mode: TypingMode; onAgain: (misses
 
 export function TypingRound({ cells, mode, onComplete, ...summary }: Props): ReactNode {
   const { strings } = usePreferences();
-  const { wide, short } = useLayout();
+  const { short, sideways } = useLayout();
   const record = useRecord();
   const turns = useTurns<Verdict>([]);
   const field = useRef<AnswerFieldHandle>(null);
@@ -93,8 +93,6 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
       )}
     </>
   );
-  // A phone on its side has width to spare and no height.
-  const sideBySide = wide && short;
 
   return (
     <Screen
@@ -102,10 +100,10 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
       closeTo="/learn/verbs"
       aside={secondTry ? strings.typing.secondTry : strings.countOf(position + 1, cells.length)}
       progress={answers.length / queue.length}
-      column={!sideBySide}
+      column={!sideways}
       phase={position + answers.length}
       onRoom={(height) => setCramped(height < ROOMY_HEIGHT)}
-      companion={sideBySide && question}
+      companion={sideways && question}
       footer={
         <ActionCard
           feedback={
@@ -124,7 +122,7 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
         </ActionCard>
       }
     >
-      {!sideBySide && question}
+      {!sideways && question}
     </Screen>
   );
 }

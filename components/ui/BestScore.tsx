@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { useLayout } from "@/hooks/useLayout";
 
 import { Box } from "./Box";
 import { StatusMark } from "./Row";
@@ -11,10 +12,11 @@ type Props = { best?: number; total: number; examPassed?: boolean };
 /** The end of a row: New, the best so far, or full marks with their mark. */
 export function BestScore({ best, total, examPassed }: Props): ReactNode {
   const { strings } = usePreferences();
+  const stacked = useLayout().narrow && best !== total;
   return (
-    <Box row gap={8}>
+    <Box row={!stacked} gap={stacked ? 0 : 8}>
       {best !== total && (
-        <Text size="small" tone="muted">
+        <Text size={stacked ? "caption" : "small"} tone="muted">
           {best === undefined ? strings.new : strings.best}
         </Text>
       )}

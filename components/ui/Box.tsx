@@ -63,7 +63,7 @@ export function Hairline(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  spread: { justifyContent: "space-between" },
+  spread: { justifyContent: "space-between", columnGap: 6 },
   wrap: { flexWrap: "wrap", alignContent: "center" },
   centred: { alignItems: "center", justifyContent: "center" },
   grow: { flex: 1 },

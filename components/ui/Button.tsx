@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { RADIUS, TOUCH_TARGET } from "@/constants/layout";
 import type { Colour } from "@/constants/palette";
+import { useLayout } from "@/hooks/useLayout";
 
 import { Box } from "./Box";
 import { Icon } from "./Icon";
@@ -29,11 +30,12 @@ export function Button({
   style,
   ...props
 }: Labelled & { look?: keyof typeof LOOKS }): ReactNode {
+  const { narrow } = useLayout();
   const { fill, tone } = LOOKS[props.disabled ? "disabled" : look];
   return (
     <Touchable row centred gap={6} fill={fill} style={[styles.button, style]} {...props}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <Text strong centred tone={tone}>
+      <Text size={narrow ? "small" : "body"} strong centred tone={tone}>
         {label}
       </Text>
     </Touchable>

@@ -26,7 +26,8 @@ export type HeaderProps = {
 
 export function Header({ title, lang, backTo, closeTo, aside, progress }: HeaderProps): ReactNode {
   const { strings } = usePreferences();
-  const { largeText } = useLayout();
+  const { narrow, largeText } = useLayout();
+  const tabSize = narrow ? "heading" : "display";
   const step = useContext(StepContext);
   const parent = step ? "/" : (closeTo ?? backTo);
   const leave = useLeave(parent ?? "/");
@@ -49,7 +50,7 @@ export function Header({ title, lang, backTo, closeTo, aside, progress }: Header
               {step}
             </Text>
           )}
-          <Text role="heading" strong lang={lang} size={parent ? "body" : "display"}>
+          <Text role="heading" strong lang={lang} size={parent ? "body" : tabSize}>
             {title}
           </Text>
           {largeText && note}

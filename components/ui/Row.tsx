@@ -9,6 +9,7 @@ import type { Language } from "@/types/content";
 
 import { Box } from "./Box";
 import { Icon } from "./Icon";
+import { joinStyles } from "./joinStyles";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -25,9 +26,15 @@ type Props = {
 };
 
 export function Row({ title, lang, detail, emblem, status, children, onPress }: Props): ReactNode {
-  const { largeText } = useLayout();
+  const { narrow, largeText } = useLayout();
   return (
-    <Touchable row gap={GAP} onPress={onPress} accessibilityLanguage={lang} style={styles.row}>
+    <Touchable
+      row
+      gap={narrow ? 8 : GAP}
+      onPress={onPress}
+      accessibilityLanguage={lang}
+      style={joinStyles(styles, "row", { narrow })}
+    >
       {emblem && !largeText && (
         <Box centred fill="accentWash" style={styles.emblem}>
           {emblem}
@@ -61,5 +68,6 @@ export function StatusMark({ icon, label, tone = "correct" }: MarkProps): ReactN
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 12 },
+  narrow: { paddingHorizontal: 12 },
   emblem: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADIUS.tile },
 });

@@ -3,15 +3,24 @@ import { StyleSheet } from "react-native";
 
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { announce } from "@/device/announce";
+import { useLayout } from "@/hooks/useLayout";
 
 import { Appear } from "./Appear";
 import { Box, Card } from "./Box";
 import { Text } from "./Text";
 
-type Props = { score: number; total: number; detail: string; children?: ReactNode };
+type Props = {
+  score: number;
+  total: number;
+  detail: string;
+  /** Stays one line high on a wide screen too, where it otherwise fills a pane of its own. */
+  compact?: boolean;
+  children?: ReactNode;
+};
 
-export function ScoreCard({ score, total, detail, children }: Props): ReactNode {
+export function ScoreCard({ score, total, detail, compact, children }: Props): ReactNode {
   const { strings } = usePreferences();
+  const grand = useLayout().wide && !compact;
   const encouragement = score >= 0.6 * total ? strings.nearlyThere : strings.keepGoing;
   const headline = score === total ? strings.fullMarks : encouragement;
   const spoken = `${strings.countOf(score, total)}. ${headline}`;
@@ -19,10 +28,17 @@ export function ScoreCard({ score, total, detail, children }: Props): ReactNode 
 
   return (
     <Appear spring>
-      <Card wrap gap={undefined} style={styles.card}>
+      <Card
+        wrap={!grand}
+        centred={grand}
+        gap={undefined}
+        style={grand ? styles.grand : styles.card}
+      >
         <Text size="score" strong>{`${score}/${total}`}</Text>
-        <Box gap={2} style={styles.words}>
-          <Text strong>{headline}</Text>
+        <Box gap={2} centred={grand} style={!grand && styles.words}>
+          <Text strong size={grand ? "heading" : "body"}>
+            {headline}
+          </Text>
           <Text size="small" tone="muted">
             {detail}
           </Text>
@@ -35,5 +51,6 @@ export function ScoreCard({ score, total, detail, children }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   card: { columnGap: 18, paddingVertical: 12 },
+  grand: { paddingVertical: 72 },
   words: { flexGrow: 1, flexBasis: 120 },
 });

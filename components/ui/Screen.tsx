@@ -10,9 +10,14 @@ import { Header, type HeaderProps } from "./Header";
 import { joinStyles } from "./joinStyles";
 import { TapShield } from "./TapShield";
 
+/** On a large screen an exercise stops at this height, so its buttons stay near its question. */
+const EXERCISE_HEIGHT = 800;
+
 export type ScreenProps = HeaderProps & {
   children: ReactNode;
-  /** Stays in view above the content, or beside it on a wide screen. */
+  /** Stays in view above the content, or at the top of the first pane. */
+  pinned?: ReactNode;
+  /** A first pane, beside the content. Give it only where there is width for two. */
   companion?: ReactNode;
   /** Stays at the bottom, above the keyboard: an ActionCard. */
   footer?: ReactNode;
@@ -31,6 +36,7 @@ export type ScreenProps = HeaderProps & {
 
 export function Screen({
   children,
+  pinned,
   companion,
   footer,
   column,
@@ -43,43 +49,57 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { wide, short, largeText } = useLayout();
-  const beside = wide && Boolean(companion);
   const measure = joinStyles(styles, "measure", column ? "column" : "page");
-  const scrolled = [measure, styles.content, { paddingBottom: footer ? GAP : bottom + GUTTER }];
-  const frame = { paddingTop: top + (short ? 0 : 12), paddingLeft: left, paddingRight: right };
+  const scrolled = [styles.content, { paddingBottom: footer ? 4 : bottom + GUTTER }];
+  const frame = {
+    paddingTop: top + (short ? 0 : 12),
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: footer ? bottom : 0,
+  };
+
+  const content = fixed ? (
+    <Box grow style={measure}>
+      {children}
+    </Box>
+  ) : (
+    <ScrollView
+      key={page}
+      ref={scrollRef}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={joinStyles(styles, "fill", { glimpsed: !companion })}
+      contentContainerStyle={[measure, scrolled]}
+    >
+      {/* Large text leaves no room to keep anything pinned. */}
+      {!companion && largeText && pinned}
+      {children}
+    </ScrollView>
+  );
 
   return (
-    <Box grow fill="page" role="main" style={[frame, Boolean(footer) && { paddingBottom: bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Box grow onLayout={onRoom && (({ nativeEvent }) => onRoom(nativeEvent.layout.height))}>
+    <Box grow fill="page" role="main" style={frame}>
+      <KeyboardAvoidingView behavior="padding" style={styles.middle}>
+        <Box
+          grow
+          style={wide && Boolean(footer) && styles.exercise}
+          onLayout={onRoom && (({ nativeEvent }) => onRoom(nativeEvent.layout.height))}
+        >
           <Box style={[measure, styles.header]}>
             <Header {...header} />
-            {!beside && !largeText && companion}
+            {!companion && !largeText && pinned}
           </Box>
-          <Box grow style={beside && styles.panes}>
-            {beside && (
-              <ScrollView style={styles.fill} contentContainerStyle={[scrolled, styles.firstPane]}>
-                {companion}
-              </ScrollView>
+          <Box grow style={Boolean(companion) && [styles.panes, styles.page]}>
+            {companion && (
+              <Box grow gap={8} style={styles.firstPane}>
+                {pinned}
+                <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={scrolled}>
+                  {companion}
+                </ScrollView>
+              </Box>
             )}
             <Box grow>
-              {fixed ? (
-                <Box grow style={measure}>
-                  {children}
-                </Box>
-              ) : (
-                <ScrollView
-                  key={page}
-                  ref={scrollRef}
-                  tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
-                  style={styles.scroller}
-                  contentContainerStyle={scrolled}
-                >
-                  {!beside && largeText && companion}
-                  {children}
-                </ScrollView>
-              )}
+              {content}
               {footer}
             </Box>
           </Box>
@@ -92,12 +112,15 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scroller: { flex: 1, minHeight: 64 },
+  middle: { flex: 1, justifyContent: "center" },
+  exercise: { maxHeight: EXERCISE_HEIGHT },
+  // However long the feedback, a little of the question stays in sight.
+  glimpsed: { minHeight: 64 },
   measure: { width: "100%", alignSelf: "center", paddingHorizontal: GUTTER },
   column: { maxWidth: MAXIMUM_WIDTH.column },
   page: { maxWidth: MAXIMUM_WIDTH.page },
-  header: { gap: 4, paddingBottom: 6 },
+  header: { gap: 4, paddingBottom: 8 },
   content: { flexGrow: 1, gap: GAP },
-  panes: { flexDirection: "row", width: "100%", maxWidth: MAXIMUM_WIDTH.page, alignSelf: "center" },
-  firstPane: { paddingRight: 0 },
+  panes: { flexDirection: "row", width: "100%", alignSelf: "center" },
+  firstPane: { marginLeft: GUTTER },
 });

@@ -24,7 +24,10 @@ export function TextField({ size, style, ...props }: Props): ReactNode {
       disableFullscreenUI
       maxFontSizeMultiplier={1.5}
       placeholderTextColor={colours.muted}
-      selectionColor={colours.accent}
+      // Android paints the selection in this colour as it is; iOS thins it and tints the cursor.
+      selectionColor={process.env.EXPO_OS === "android" ? colours.accentWash : colours.accent}
+      cursorColor={colours.accent}
+      selectionHandleColor={colours.accent}
       style={[
         styles.field,
         {

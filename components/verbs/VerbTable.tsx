@@ -12,6 +12,7 @@ import { PERSON_LABELS } from "@/constants/conjugation";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import { cellsOf } from "@/course/verbs";
+import { useLayout } from "@/hooks/useLayout";
 import { usePlaylist } from "@/hooks/usePlaylist";
 import type { Tense, Verb } from "@/types/content";
 
@@ -40,6 +41,7 @@ export function VerbTable({
   action?: ReactNode;
 }): ReactNode {
   const { strings, language } = usePreferences();
+  const { narrow } = useLayout();
   const cells = cellsOf({ verbIds: [verb.id], tenses: [tense] });
   const playlist = usePlaylist(cells.map(clipOf.cell));
 
@@ -59,7 +61,12 @@ export function VerbTable({
               style={styles.row}
             >
               <Box grow wrap>
-                <Text size="small" tone="muted" lang="es" style={styles.person}>
+                <Text
+                  size={narrow ? "caption" : "small"}
+                  tone="muted"
+                  lang="es"
+                  style={styles.person}
+                >
                   {PERSON_LABELS[person]}
                 </Text>
                 <Sentence size="heading">
@@ -86,6 +93,6 @@ export function VerbTable({
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, borderLeftWidth: 4, paddingLeft: 12, paddingRight: 16, paddingVertical: 6 },
-  person: { minWidth: "44%", paddingRight: 8 },
+  person: { minWidth: "46%", paddingRight: 8 },
   pattern: { paddingHorizontal: 4 },
 });

@@ -8,7 +8,8 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { GAP } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { LONGEST_QUERY } from "@/course/search";
+import { useVocabulary } from "@/contexts/VocabularyContext";
+import { LONGEST_QUERY, prepareSearch } from "@/course/search";
 
 export function SearchField({
   query,
@@ -18,6 +19,7 @@ export function SearchField({
   onChange: (query: string) => void;
 }): ReactNode {
   const { strings } = usePreferences();
+  const { words } = useVocabulary();
   return (
     <Box gap={4} style={styles.frame}>
       <Box style={styles.centring}>
@@ -29,6 +31,7 @@ export function SearchField({
           value={query}
           maxLength={LONGEST_QUERY}
           enterKeyHint="search"
+          onFocus={() => prepareSearch(words)}
           onChangeText={onChange}
           style={styles.field}
         />

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { PlayButton } from "@/components/audio/PlayButton";
@@ -25,7 +25,7 @@ function WordRow({ word, selected, last, onOpen }: RowProps): ReactNode {
         <Text lang="es" strong={selected} tone={selected ? "accent" : "ink"}>
           {withArticle(word)}
         </Text>
-        <Text size="small" tone="muted" numberOfLines={1}>
+        <Text size={language === "es" ? "caption" : "small"} tone="muted">
           {meaningOf(word, language)}
         </Text>
       </Touchable>
@@ -39,10 +39,16 @@ type Props = { words: Word[]; selected?: Word; clearance: number; onOpen: (word:
 export function WordList({ words, selected, clearance, onOpen }: Props): ReactNode {
   const list = useRef<LegendListRef>(null);
 
+  const [firstIndex] = useState(selected && words.indexOf(selected));
+  const listed = useRef(words);
+
   // New results start from the best match.
   useEffect(() => {
-    void list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [words.length]);
+    if (listed.current === words) return;
+    listed.current = words;
+    if (list.current?.getState().scroll)
+      void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [words]);
 
   return (
     <LegendList
@@ -59,6 +65,7 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
         />
       )}
       estimatedItemSize={ROW_HEIGHT}
+      initialScrollIndex={firstIndex || undefined}
       recycleItems
       keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
       keyboardShouldPersistTaps="handled"

@@ -203,7 +203,7 @@ export const ENGLISH = {
       pronoun: "another person",
       regularised: "this form is irregular",
       stemChange: "no stem change here",
-      spelling: "the spelling changes",
+      spelling: "the spelling, c or z",
       letters: "check the letters",
     },
     otherCell: (form: string, place: string, asked: string) =>

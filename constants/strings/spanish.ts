@@ -206,7 +206,7 @@ export const SPANISH: Strings = {
       pronoun: "es otra persona",
       regularised: "esta forma es irregular",
       stemChange: "aquí la raíz no cambia",
-      spelling: "cambia la ortografía",
+      spelling: "cuidado con la c y la z",
       letters: "fíjate en las letras",
     },
     otherCell: (form, place, asked) =>
