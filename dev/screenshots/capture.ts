@@ -1,0 +1,89 @@
+import { parseArgs } from "node:util";
+
+import { chromium } from "@playwright/test";
+
+import { ENGLISH } from "@/constants/strings/english";
+import { SPANISH } from "@/constants/strings/spanish";
+import { JOURNAL_KEY } from "@/device/pages";
+import { encodeRecord } from "@/device/storedFormat";
+
+import { LAUNCH_OPTIONS } from "../chromium";
+import { learnerContext } from "../learnerContext";
+import { sampleLearner, storedValues } from "../sampleLearners";
+import { serveBuild } from "../staticServer";
+import { SCENES } from "./scenes";
+
+/** Long enough for a fade or a spring to settle. */
+const SETTLE_MILLISECONDS = 500;
+
+const { values: options } = parseArgs({
+  options: {
+    sizes: { type: "string", default: "320x568,390x844,844x390,820x1180,1440x900" },
+    themes: { type: "string", default: "light,dark" },
+    languages: { type: "string", default: "en,es" },
+    learners: { type: "string", default: "new,tenYears" },
+    scenes: { type: "string", default: "." },
+    text: { type: "string", default: "100" },
+    build: { type: "string", default: "dist" },
+  },
+});
+
+const SETTINGS = options.sizes
+  .split(",")
+  .flatMap((size) =>
+    options.themes
+      .split(",")
+      .flatMap((theme) =>
+        options.languages
+          .split(",")
+          .flatMap((language) =>
+            options.learners.split(",").map((learner) => ({ size, theme, language, learner }))
+          )
+      )
+  );
+
+async function capture(): Promise<void> {
+  const { server, address } = await serveBuild(options.build);
+  const fontSize = (16 * Number(options.text)) / 100;
+  const browser = await chromium.launch({
+    ...LAUNCH_OPTIONS,
+    args: [`--blink-settings=defaultFontSize=${fontSize}`],
+  });
+
+  for (const setting of SETTINGS) {
+    const { size, theme, language, learner } = setting;
+    const [width, height] = size.split("x").map(Number);
+    const values =
+      learner === "weeks" || learner === "tenYears"
+        ? await storedValues(sampleLearner(learner, new Date()))
+        : {};
+    const context = await learnerContext(browser, address, values, {
+      viewport: { width, height },
+      colorScheme: theme === "dark" ? "dark" : "light",
+      locale: language,
+    });
+    const page = await context.newPage();
+    const folder = `screenshots/${Object.values(setting).join("-")}-${options.text}`;
+
+    for (const scene of SCENES.filter(({ name }) => name.match(options.scenes))) {
+      if (scene.given) {
+        await page.goto("/manifest.webmanifest");
+        await page.evaluate(
+          ([key, value]) => localStorage.setItem(key, value),
+          [JOURNAL_KEY, encodeRecord({ rows: scene.given })]
+        );
+      }
+      await page.goto(scene.address);
+      await page.getByRole("heading").first().waitFor();
+      await scene.reach?.(page, language === "es" ? SPANISH : ENGLISH);
+      await page.waitForTimeout(SETTLE_MILLISECONDS);
+      await page.screenshot({ path: `${folder}/${scene.name}.png` });
+    }
+    await context.close();
+    console.log(folder);
+  }
+  await browser.close();
+  server.close();
+}
+
+void capture();
