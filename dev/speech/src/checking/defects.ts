@@ -22,7 +22,6 @@ function defectOf(text: string, samples: Float32Array): string | undefined {
   const phonemes = phonemesOf(text).replace(/[ˈˌː\s\p{P}]/gu, "").length;
   if (Number.isNaN(peak)) return "not a number";
   if (peak < 0.02) return "silent";
-  if (peak >= 1) return "clipped";
   if (!text.includes(" ") && longestGap(samples) > LONGEST_GAP_IN_WORD) return "gap";
   if (seconds < phonemes * SECONDS_PER_PHONEME.fewest) return "too short";
   if (seconds > phonemes * SECONDS_PER_PHONEME.most + FINAL_LENGTHENING) return "too long";

@@ -11,8 +11,8 @@ export interface Utterance {
   samples: Float32Array;
 }
 
-const WINDOW_SECONDS = 24;
-const GAP_SECONDS = 0.7;
+const WINDOW_SECONDS = 28;
+const GAP_SECONDS = 0.5;
 
 /** Divides a transcript among the texts, in order, where that leaves the fewest wrong letters. */
 function divide(transcript: string, texts: string[]): string[] {

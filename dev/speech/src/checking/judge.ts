@@ -1,5 +1,6 @@
 import { round, sum } from "es-toolkit";
 
+import { peakOf } from "../audio/signal";
 import type { Take } from "../takes/take";
 import { hear } from "./hear";
 import { isRecognised, wordErrors, wordsOf } from "./spelling";
@@ -17,8 +18,12 @@ export interface Verdict {
 }
 
 const TOLERATED_WORD_ERROR = 0.05;
+const FULL_SCALE = 0.999;
 
-async function verdictOn({ clip, utterances, defect }: Take, heard: string[]): Promise<Verdict> {
+async function verdictOn(take: Take, heard: string[]): Promise<Verdict> {
+  const { clip, utterances } = take;
+  const isClipped = utterances.some(({ samples }) => peakOf(samples) >= FULL_SCALE);
+  const defect = isClipped ? "clipped" : take.defect;
   if (clip.kind === "listening" || clip.kind === "dialogues") {
     const counts = utterances.map(({ text }, index) => wordErrors(text, heard[index]));
     const errors = sum(counts);

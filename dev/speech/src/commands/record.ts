@@ -24,7 +24,7 @@ import { takeAnnouncement } from "../takes/announcement";
 import { takePlain } from "../takes/plain";
 import type { Take } from "../takes/take";
 
-const CLIPS_PER_BATCH = 60;
+const CLIPS_PER_BATCH = 100;
 
 function currentManifest(kind: Kind, clips: Clip[]): Manifest {
   const saved = readManifest(kind);

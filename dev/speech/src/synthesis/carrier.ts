@@ -10,7 +10,7 @@ import type { Voice } from "./voices";
 const CARRIER = "aˈoɾa repˈite: ";
 /** A sound begins about this many frames before the frames of its own symbol. */
 const ONSET_FRAMES = 2;
-const SILENT_FRAMES = 3;
+export const SILENT_FRAMES = 3;
 
 /** Plans the text in the carrier, then puts silence in the carrier's place. */
 export async function planLifted(phonemes: string, voice: Voice, speed: number): Promise<Frame[]> {

@@ -1,6 +1,6 @@
 import { trim } from "../audio/signal";
 import { pack } from "../pack";
-import { cutFromCarrier, planLifted } from "./carrier";
+import { cutFromCarrier, planLifted, SILENT_FRAMES } from "./carrier";
 import { markStress, raiseEnding } from "./intonation";
 import { plan, render, SAMPLES_PER_FRAME, type Frame } from "./kokoro";
 import { phonemesOf } from "./phonemes";
@@ -18,6 +18,7 @@ export interface Recipe {
 const SHORT_TEXT_PHONEMES = 24;
 const FRAMES_PER_RENDERING = 480;
 const FEWEST_FRAMES_PER_RENDERING = 100;
+const SILENT_ENERGY = -7;
 const FILLER_SENTENCE = "Los chicos esperan su tren.";
 
 /** A question with one of these words asks for a fact or a choice, and ends in a fall. */
@@ -34,6 +35,13 @@ export async function planText(text: string, { voice, speed, method }: Recipe): 
   const frames = await (isShort ? planLifted : plan)(phonemes, voice, speed);
   if (asksYesOrNo(text)) return raiseEnding(frames, phonemes);
   return isShort && method === "stressed" ? markStress(frames, phonemes) : frames;
+}
+
+/** Silence costs as much to render as speech. */
+function withoutSpareSilence(frames: Frame[]): Frame[] {
+  const isSound = frames.map((frame) => Math.max(...frame.energy) > SILENT_ENERGY);
+  const start = Math.max(0, isSound.indexOf(true) - SILENT_FRAMES);
+  return frames.slice(start, isSound.lastIndexOf(true) + 1 + SILENT_FRAMES);
 }
 
 /** The renderer normalises over its whole input, so a word rendered alone comes out distorted. */
@@ -60,7 +68,7 @@ export async function speak(texts: string[], recipe: Recipe): Promise<Float32Arr
     const phonemes = phonemesOf(text);
     if (method === "bare") sounds.push(await render(await plan(phonemes, voice, speed), voice));
     else if (method === "cut") sounds.push(await cutFromCarrier(phonemes, voice, speed));
-    else plans.push(await planText(text, recipe));
+    else plans.push(withoutSpareSilence(await planText(text, recipe)));
   }
   for (const batch of pack(plans, (frames) => frames.length, FRAMES_PER_RENDERING)) {
     sounds.push(...(await renderTogether(batch, voice)));
