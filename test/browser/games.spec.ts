@@ -38,7 +38,8 @@ async function wordToBuild(page: Page) {
 
 test("Word Match ends with a clear board, less a mistake and plus the time", async ({ page }) => {
   await startGame(page, "match");
-  const tile = (name: string | RegExp) => page.getByRole("checkbox", { name, exact: true });
+  const tile = (name: string | RegExp) =>
+    page.getByRole("checkbox").getByText(name, { exact: true });
   const tiles = await page.getByRole("checkbox").allTextContents();
   const words = tiles.filter((_tile, index) => index % 2 === 0);
   await tile(words[0]).click();

@@ -42,8 +42,17 @@ test("a section opened from Home has a clean address, and Back returns Home", as
   await expectAt(page, "/", HOME);
 });
 
+test("Back does not leave a dialog over another screen", async ({ page }) => {
+  await open(page, "/");
+  await tab(page, "Settings").click();
+  await button(page, "Reset all progress").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
 for (const [address, title, parent, parentTitle] of [
-  ["/learn/vocabulary/word/arbol", "Nature", "/learn", "Learn"],
+  ["/learn/vocabulary", "Vocabulary", "/learn", "Learn"],
   ["/listen/platform_change", "Platform change", "/learn/listening", "Listening"],
   ["/game/match", "Word Match", "/practice", "Practice"],
   ["/lesson/at_the_station", "New words", "/", HOME],

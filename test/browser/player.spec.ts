@@ -18,7 +18,7 @@ test("the waveform seeks by tap and by drag", async ({ page }) => {
   await waveform(page).click();
   await play(page);
   await button(page, "Pause").click();
-  expect((await player(page)).heard[0].start).toBeCloseTo(duration / 2, 0);
+  expect((await player(page)).startedAt).toBeCloseTo(duration / 2, 0);
 
   await drag(waveform(page), 0.8, 0.25);
   await expect.poll(() => position(page)).toBeCloseTo(duration / 4, 0);
@@ -63,18 +63,19 @@ test("Hear that sentence plays the evidence and stops", async ({ page }) => {
   await submitAnswers(page);
   await button(page, "Hear that sentence").nth(1).click();
   await expectSounding(page, CLIP);
+  expect(await position(page)).toBeGreaterThanOrEqual(before.end);
   await expect(button(page, EXERCISE.transcript[evidence].es)).toHaveAttribute(
     "aria-current",
     "true"
   );
   await expect.poll(() => player(page)).toMatchObject({ paused: true });
 
-  const [heard] = (await player(page)).heard;
-  expect(heard.start).toBeGreaterThanOrEqual(before.end);
-  expect(heard.start).toBeLessThanOrEqual(sentence.start);
-  expect(heard.end).toBeGreaterThanOrEqual(sentence.end);
+  const { startedAt, position: stoppedAt } = await player(page);
+  expect(startedAt).toBeGreaterThanOrEqual(before.end);
+  expect(startedAt).toBeLessThanOrEqual(sentence.start);
+  expect(stoppedAt).toBeGreaterThanOrEqual(sentence.end);
   // A timer stops the sound, so a busy machine may let it run a little past the pause.
-  expect(heard.end).toBeLessThan((after.start + after.end) / 2);
+  expect(stoppedAt).toBeLessThan((after.start + after.end) / 2);
 });
 
 test("a looped sentence starts again until the loop is switched off", async ({ page }) => {
@@ -88,9 +89,8 @@ test("a looped sentence starts again until the loop is switched off", async ({ p
   await expect.poll(() => position(page), often).toBeLessThan((start + end) / 2);
 
   await loop.uncheck();
-  const { paused, heard } = await player(page);
-  expect(paused).toBe(true);
-  expect(heard[0].start).toBeGreaterThanOrEqual(sentences[1].end);
+  expect(await player(page)).toMatchObject({ paused: true });
+  expect(await position(page)).toBeGreaterThanOrEqual(sentences[1].end);
 });
 
 test("nothing sounds once the exercise is left, by Close or by Back", async ({ page }) => {

@@ -1,8 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 
+type Tracked = { clip: string; element: HTMLAudioElement; startedAt?: number; sounded?: boolean };
+
 declare global {
   interface Window {
-    audioElements: { clip: string; element: HTMLAudioElement; sounded: boolean }[];
+    audioElements: Tracked[];
   }
 }
 
@@ -12,7 +14,8 @@ export function trackAudioElements() {
   window.Audio = new Proxy(Audio, {
     construct(Original, [source]) {
       const element = new Original(source);
-      const entry = { clip: /\/audio\/([^.]+)/.exec(source)[1], element, sounded: false };
+      const entry: Tracked = { clip: /\/audio\/([^.]+)/.exec(source)[1], element };
+      element.addEventListener("loadedmetadata", () => (entry.startedAt = element.currentTime));
       element.addEventListener("playing", () => (entry.sounded = true));
       window.audioElements.push(entry);
       return element;
@@ -25,17 +28,14 @@ export function livePlayers(page: Page) {
   return page.evaluate(() =>
     window.audioElements
       .filter(({ element }) => element.hasAttribute("src"))
-      .map(({ clip, element }) => ({
+      .map(({ clip, element, startedAt, sounded }) => ({
         clip,
         paused: element.paused,
-        sounding: !element.paused && element.played.length > 0,
+        sounding: sounded && !element.paused,
         rate: element.playbackRate,
         keepsPitch: element.preservesPitch,
         position: element.currentTime,
-        heard: Array.from({ length: element.played.length }, (_item, index) => ({
-          start: element.played.start(index),
-          end: element.played.end(index),
-        })),
+        startedAt,
       }))
   );
 }
