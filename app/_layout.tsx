@@ -10,6 +10,7 @@ import { AppFrame } from "@/components/frame/AppFrame";
 import { Crash, OpenElsewhere, Standalone } from "@/components/frame/Standalone";
 import { FONTS } from "@/constants/typeScale";
 import { AudioProvider } from "@/contexts/AudioContext";
+import { LayoutProvider } from "@/contexts/LayoutContext";
 import { StoredPreferencesProvider } from "@/contexts/PreferencesContext";
 import { ProgressProvider } from "@/contexts/ProgressContext";
 import { ToastProvider } from "@/contexts/ToastContext";
@@ -46,7 +47,9 @@ export default function RootLayout(): ReactNode {
     >
       <StoredPreferencesProvider>
         <AudioProvider speaker={deviceSpeaker}>
-          <ToastProvider>{canDraw && <AppFrame />}</ToastProvider>
+          <ToastProvider>
+            <LayoutProvider>{canDraw && <AppFrame />}</LayoutProvider>
+          </ToastProvider>
         </AudioProvider>
       </StoredPreferencesProvider>
     </ProgressProvider>

@@ -1,9 +1,11 @@
-import { createContext, type ReactNode, useState } from "react";
+import { createContext, type ReactNode, useEffect, useState } from "react";
 
 import type { Speaker } from "@/device/audio";
 import { AudioChannel } from "@/device/AudioChannel";
 
 import { useProvided } from "./useProvided";
+
+const PREPARE_AFTER_MILLISECONDS = 1000;
 
 const ChannelContext = createContext<AudioChannel | undefined>(undefined);
 
@@ -15,6 +17,11 @@ export function AudioProvider({
   children: ReactNode;
 }): ReactNode {
   const [channel] = useState(() => new AudioChannel(speaker));
+
+  useEffect(() => {
+    const timer = setTimeout(() => speaker.prepare?.(), PREPARE_AFTER_MILLISECONDS);
+    return () => clearTimeout(timer);
+  }, [speaker]);
   return <ChannelContext value={channel}>{children}</ChannelContext>;
 }
 

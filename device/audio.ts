@@ -15,6 +15,8 @@ export interface Sound {
 export interface Speaker {
   /** `clip` is a path under assets/audio, without its extension. */
   load(clip: string, onEvent: (event: SoundEvent) => void): Sound;
+  /** Does ahead of time whatever would delay the first sound. */
+  prepare?: () => void;
   /** Absent where the platform cannot tell. */
   isMuted?: () => Promise<boolean>;
 }

@@ -18,6 +18,8 @@ async function prepareSession(): Promise<void> {
 
 export const deviceSpeaker: Speaker = {
   isMuted,
+  // A failure here is met again, and shown, when a clip is played.
+  prepare: () => void import("./clipFiles").catch(() => {}),
   load: (clip, onEvent) =>
     new ExpoSound(onEvent, async () => {
       // The index of some 2,700 files is its own bundle, so that start-up does not wait for it.

@@ -54,6 +54,12 @@ export function usePlayer(
     setSentence(sentenceAt(sentences, seconds));
   }
 
+  function rewind(): void {
+    sound.stop();
+    setExcerpt(undefined);
+    show(0);
+  }
+
   function playFrom(seconds: number, part?: Excerpt): void {
     setExcerpt(part);
     show(seconds);
@@ -79,12 +85,6 @@ export function usePlayer(
     setExcerpt(undefined);
     show(target);
     sound.loaded()?.seek(target);
-  }
-
-  function rewind(): void {
-    sound.stop();
-    setExcerpt(undefined);
-    show(0);
   }
 
   function toggle(): void {

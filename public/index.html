@@ -38,6 +38,24 @@
         outline: 2px solid light-dark(#3b352b, #d6d3d1);
         outline-offset: -2px;
       }
+      @media (prefers-reduced-motion: no-preference) {
+        [data-appear="fade"] {
+          animation: fade 200ms;
+        }
+        [data-appear="spring"] {
+          animation: spring 450ms cubic-bezier(0.3, 1.7, 0.5, 1);
+        }
+      }
+      @keyframes fade {
+        from {
+          opacity: 0.3;
+        }
+      }
+      @keyframes spring {
+        from {
+          scale: 0.92;
+        }
+      }
     </style>
   </head>
   <body>

@@ -8,6 +8,7 @@ declare module "react-native" {
   }
   interface ViewProps {
     lang?: string;
+    dataSet?: Record<string, string>;
     "aria-current"?: "page" | "step" | boolean;
     onKeyDown?: (event: React.KeyboardEvent) => void;
     onMouseDown?: (event: React.MouseEvent) => void;

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Message } from "@/components/ui/Message";
 import { Text } from "@/components/ui/Text";
 import { GUTTER, MAXIMUM_WIDTH } from "@/constants/layout";
+import { LayoutProvider } from "@/contexts/LayoutContext";
 import { PreferencesProvider, usePreferences } from "@/contexts/PreferencesContext";
 
 /** A page for when the app itself cannot be shown. It needs neither progress nor a navigator. */
@@ -15,9 +16,11 @@ export function Standalone({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => hideSplash(), []);
   return (
     <PreferencesProvider>
-      <Box grow fill="page" role="main">
-        <ScrollView contentContainerStyle={styles.middle}>{children}</ScrollView>
-      </Box>
+      <LayoutProvider>
+        <Box grow fill="page" role="main">
+          <ScrollView contentContainerStyle={styles.middle}>{children}</ScrollView>
+        </Box>
+      </LayoutProvider>
     </PreferencesProvider>
   );
 }

@@ -8,8 +8,8 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS } from "@/constants/layout";
 import { TABS } from "@/constants/places";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useLayout } from "@/hooks/useLayout";
 
 import { Wordmark } from "./Wordmark";
 

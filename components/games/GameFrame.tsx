@@ -6,11 +6,11 @@ import { Button, IconButton } from "@/components/ui/Button";
 import { joinStyles } from "@/components/ui/joinStyles";
 import { Message } from "@/components/ui/Message";
 import { Screen, type ScreenProps } from "@/components/ui/Screen";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useToaster } from "@/contexts/ToastContext";
 import type { GameClock } from "@/hooks/useGameClock";
 import { useKeys } from "@/hooks/useKeys";
-import { useLayout } from "@/hooks/useLayout";
 import type { GameResult } from "@/rules/games/topScores";
 import type { Game } from "@/types/progress";
 

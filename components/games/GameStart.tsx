@@ -5,8 +5,8 @@ import { Message } from "@/components/ui/Message";
 import { Summary } from "@/components/ui/Summary";
 import { Text } from "@/components/ui/Text";
 import { PLACES } from "@/constants/places";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useLayout } from "@/hooks/useLayout";
 import type { Game } from "@/types/progress";
 
 import { TopScores } from "./TopScores";

@@ -16,7 +16,7 @@ import { KeyHint, OPTION_LOOKS, OptionMark, type OptionState } from "@/component
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/layout";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 /** Milliseconds there and back for each lane; unequal, so that the targets never line up for long. */
 const SWEEPS = [5200, 6400, 4600, 5800];

@@ -10,13 +10,13 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
 import { WordKind } from "@/components/words/WordEntry";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { clipOf } from "@/course/clips";
 import { haptic } from "@/device/haptics";
 import { useGameClock } from "@/hooks/useGameClock";
 import { useKeys } from "@/hooks/useKeys";
-import { useLayout } from "@/hooks/useLayout";
 import { useRound } from "@/hooks/useRound";
 import {
   dealPuzzles,

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 
 import { LessonCard } from "@/components/lessons/LessonCard";
 import { LevelBar } from "@/components/progress/LevelBar";
@@ -27,6 +27,8 @@ export function Home(): ReactNode {
   const { progress } = strings;
   const stats = useProgress("stats");
   const now = useNow();
+  // The tiles count through most of the course, so they follow a frame behind Continue.
+  const settled = useDeferredValue(true, false);
   const { level, rank, fraction, nextAt } = standingOf(stats.totalPoints);
   const streak = strings.days(visibleStreak(stats, now));
 
@@ -61,7 +63,7 @@ export function Home(): ReactNode {
         <WordOfTheDay />
       </Panes>
       <OfflineDownload />
-      <HomeTiles />
+      {settled && <HomeTiles />}
     </Screen>
   );
 }

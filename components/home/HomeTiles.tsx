@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 
 import { Grid } from "@/components/ui/Grid";
 import { PlaceTile } from "@/components/ui/Places";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { CELLS } from "@/course/verbs";
 import { useDailyQuizState } from "@/hooks/useDailyQuizState";
 import { useDeck } from "@/hooks/useDeck";
-import { useLayout } from "@/hooks/useLayout";
 import { useProgress } from "@/hooks/useProgress";
 import { useSections } from "@/hooks/useSections";
 import { cellsAt } from "@/rules/mastery";

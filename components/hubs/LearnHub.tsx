@@ -8,8 +8,8 @@ import { PlaceRow, PlaceTile } from "@/components/ui/Places";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useLayout } from "@/hooks/useLayout";
 import { SECTIONS, useSections } from "@/hooks/useSections";
 
 export function LearnHub(): ReactNode {

@@ -7,9 +7,9 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { GUTTER } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { LESSONS, UNITS } from "@/course/lessons";
-import { useLayout } from "@/hooks/useLayout";
 import { useProgress } from "@/hooks/useProgress";
 import { countDone, pendingLesson } from "@/rules/lessons";
 

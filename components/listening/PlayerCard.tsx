@@ -9,9 +9,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { SKIP_SECONDS } from "@/constants/playback";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { announce } from "@/device/announce";
-import { useLayout } from "@/hooks/useLayout";
 import type { Player } from "@/hooks/usePlayer";
 import type { Timing } from "@/types/content";
 

@@ -12,11 +12,11 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Label, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { BADGES, type EmblemBadge } from "@/course/badges";
 import { countRecorded } from "@/course/lookup";
 import { useDates } from "@/hooks/useDates";
-import { useLayout } from "@/hooks/useLayout";
 import { useWholeProgress } from "@/hooks/useProgress";
 import { MEASURES } from "@/rules/badges";
 

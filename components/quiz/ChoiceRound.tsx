@@ -9,10 +9,10 @@ import type { HeaderProps } from "@/components/ui/Header";
 import { Screen } from "@/components/ui/Screen";
 import { Label } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { haptic } from "@/device/haptics";
 import { useKeys } from "@/hooks/useKeys";
-import { useLayout } from "@/hooks/useLayout";
 import { useTurns } from "@/hooks/useTurns";
 
 import { type Choices, OptionList } from "./OptionList";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { GAP, MAXIMUM_WIDTH, RADIUS } from "@/constants/layout";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 import { Box } from "./Box";
 import { joinStyles } from "./joinStyles";

@@ -9,8 +9,10 @@ import Animated, {
 
 import { FADE_MILLISECONDS } from "@/constants/layout";
 
+export type AppearProps = ViewProps & { spring?: boolean };
+
 /** Fades in, or springs in for a result. Reanimated skips both when motion is reduced. */
-export function Appear({ spring, style, ...props }: ViewProps & { spring?: boolean }): ReactNode {
+export function Appear({ spring, style, ...props }: AppearProps): ReactNode {
   const shown = useSharedValue(0);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useLayout } from "@/hooks/useLayout";
 
 import { Box } from "./Box";
 import { StatusMark } from "./Row";

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { RADIUS, TOUCH_TARGET } from "@/constants/layout";
 import type { Colour } from "@/constants/palette";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 import { Box } from "./Box";
 import { Icon } from "./Icon";

@@ -3,7 +3,7 @@ import { Children, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { GAP, GUTTER } from "@/constants/layout";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 import { Box } from "./Box";
 

@@ -3,7 +3,7 @@ import { Children, Fragment, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 import { Box, Hairline } from "./Box";
 import { Panes } from "./Grid";

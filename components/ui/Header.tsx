@@ -2,9 +2,9 @@ import type { Href } from "expo-router";
 import { type ReactNode, useContext } from "react";
 import { StyleSheet } from "react-native";
 
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { StepContext } from "@/contexts/StepContext";
-import { useLayout } from "@/hooks/useLayout";
 import { useLeave } from "@/hooks/useLeave";
 import type { Language } from "@/types/content";
 

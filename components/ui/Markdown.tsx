@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/layout";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 import { Box } from "./Box";
 import { Icon } from "./Icon";

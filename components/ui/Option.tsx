@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useLayout } from "@/hooks/useLayout";
 import type { Language } from "@/types/content";
 
 import { Icon } from "./Icon";

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { announce } from "@/device/announce";
-import { useLayout } from "@/hooks/useLayout";
 
 import { Appear } from "./Appear";
 import { Box, Card } from "./Box";

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER, MAXIMUM_WIDTH } from "@/constants/layout";
-import { useLayout } from "@/hooks/useLayout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 import { Box } from "./Box";
 import { Header, type HeaderProps } from "./Header";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useLayout } from "@/contexts/LayoutContext";
 import { useKeys } from "@/hooks/useKeys";
-import { useLayout } from "@/hooks/useLayout";
 import type { ExerciseProps } from "@/types/exercise";
 
 import { ActionCard } from "./ActionCard";

@@ -9,10 +9,10 @@ import { Explanation, Sentence } from "@/components/ui/Marked";
 import { Span, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { PERSON_LABELS } from "@/constants/conjugation";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import { cellsOf } from "@/course/verbs";
-import { useLayout } from "@/hooks/useLayout";
 import { usePlaylist } from "@/hooks/usePlaylist";
 import type { Tense, Verb } from "@/types/content";
 

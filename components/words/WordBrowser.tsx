@@ -7,11 +7,11 @@ import { Box } from "@/components/ui/Box";
 import { Message } from "@/components/ui/Message";
 import { Screen } from "@/components/ui/Screen";
 import { GAP, GUTTER } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { categoryName } from "@/course/categories";
 import { searchWords } from "@/course/search";
-import { useLayout } from "@/hooks/useLayout";
 import { fold } from "@/rules/text";
 import type { Category, Word } from "@/types/content";
 

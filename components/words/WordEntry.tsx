@@ -7,9 +7,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Example, Explanation } from "@/components/ui/Marked";
 import { Label, Span, Text } from "@/components/ui/Text";
 import { GAP, RADIUS } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
-import { useLayout } from "@/hooks/useLayout";
 import { articleOf } from "@/rules/words";
 import type { Word } from "@/types/content";
 

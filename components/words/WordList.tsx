@@ -8,24 +8,46 @@ import { joinStyles } from "@/components/ui/joinStyles";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/layout";
+import { TYPE_SCALE } from "@/constants/typeScale";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import { meaningOf, withArticle } from "@/rules/words";
 import type { Word } from "@/types/content";
 
-const ROW_HEIGHT = 66;
+const ROW_PADDING = 10;
 
-type RowProps = { word: Word; selected: boolean; last: boolean; onOpen: (word: Word) => void };
+/** A gloss fits one line; a Spanish definition needs two. */
+const MEANINGS = { en: { size: "small", lines: 1 }, es: { size: "caption", lines: 2 } } as const;
 
-function WordRow({ word, selected, last, onOpen }: RowProps): ReactNode {
+type RowProps = {
+  word: Word;
+  height?: number;
+  selected: boolean;
+  last: boolean;
+  onOpen: (word: Word) => void;
+};
+
+function WordRow({ word, height, selected, last, onOpen }: RowProps): ReactNode {
   const { language } = usePreferences();
+  const { size, lines } = MEANINGS[language];
   return (
-    <Box row fill="card" outline="hairline" style={joinStyles(styles, "row", { last })}>
+    <Box
+      row
+      fill="card"
+      outline="hairline"
+      style={[joinStyles(styles, "row", { last }), { height }]}
+    >
       <Touchable grow aria-current={selected} onPress={() => onOpen(word)} style={styles.words}>
-        <Text lang="es" strong={selected} tone={selected ? "accent" : "ink"}>
+        <Text
+          lang="es"
+          strong={selected}
+          tone={selected ? "accent" : "ink"}
+          numberOfLines={height && 1}
+        >
           {withArticle(word)}
         </Text>
-        <Text size={language === "es" ? "caption" : "small"} tone="muted">
+        <Text size={size} tone="muted" numberOfLines={height && lines}>
           {meaningOf(word, language)}
         </Text>
       </Touchable>
@@ -37,10 +59,16 @@ function WordRow({ word, selected, last, onOpen }: RowProps): ReactNode {
 type Props = { words: Word[]; selected?: Word; clearance: number; onOpen: (word: Word) => void };
 
 export function WordList({ words, selected, clearance, onOpen }: Props): ReactNode {
+  const { size, lines } = MEANINGS[usePreferences().language];
+  const { textScale, largeText } = useLayout();
   const list = useRef<LegendListRef>(null);
-
-  const [firstIndex] = useState(selected && words.indexOf(selected));
   const listed = useRef(words);
+  const [firstIndex] = useState(selected && words.indexOf(selected));
+
+  // Rows of a known height need no measuring. Large text wraps instead, and is measured.
+  const textHeight = TYPE_SCALE.body.lineHeight + lines * TYPE_SCALE[size].lineHeight;
+  const estimate = Math.ceil(textHeight * textScale) + 2 * ROW_PADDING + 1;
+  const height = largeText ? undefined : estimate;
 
   // New results start from the best match.
   useEffect(() => {
@@ -52,20 +80,24 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
 
   return (
     <LegendList
+      key={height}
       ref={list}
       data={words}
-      extraData={`${selected?.id} ${words.length}`}
+      extraData={selected}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
+      renderItem={({ item, index, data }) => (
         <WordRow
           word={item}
+          height={height}
           selected={item === selected}
-          last={index === words.length - 1}
+          last={index === data.length - 1}
           onOpen={onOpen}
         />
       )}
-      estimatedItemSize={ROW_HEIGHT}
+      estimatedItemSize={estimate}
+      getFixedItemSize={() => height}
       initialScrollIndex={firstIndex || undefined}
+      drawDistance={2 * estimate}
       recycleItems
       keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
       keyboardShouldPersistTaps="handled"
@@ -83,5 +115,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  words: { paddingHorizontal: 16, paddingVertical: 10 },
+  words: { paddingHorizontal: 16, paddingVertical: ROW_PADDING },
 });

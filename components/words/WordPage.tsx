@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 
 import { NotFound } from "@/components/frame/NotFound";
 import { Screen } from "@/components/ui/Screen";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { CATEGORIES, categoryName } from "@/course/categories";
 import { findById, getById } from "@/course/lookup";
-import { useLayout } from "@/hooks/useLayout";
 
 import { WordBrowser } from "./WordBrowser";
 import { WordDetail } from "./WordDetail";
