@@ -35,7 +35,7 @@ function Wanted({ volley, clock }: { volley: Volley; clock: GameClock }): ReactN
         <Label tone={timedOut ? "incorrect" : "muted"}>
           {timedOut ? strings.games.tooSlow : strings.games.hitTheWord}
         </Label>
-        <Text size="caption" tone="muted">{`${secondsLeft} s`}</Text>
+        <Text size="caption" tone="muted">{`${secondsLeft}\u00A0s`}</Text>
       </Box>
       <Box centred style={styles.meaning}>
         <Text

@@ -1,3 +1,4 @@
+import { zip } from "es-toolkit/array";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withDelay, withTiming } from "react-native-reanimated";
@@ -72,6 +73,7 @@ function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): Re
 export function WordMatch({ seed, onEnd }: GameProps): ReactNode {
   const { games } = usePreferences().strings;
   const vocabulary = useVocabulary();
+  const { largeText } = useLayout();
   const sound = useSound();
   const signal = useVerdictSignal();
   const clock = useGameClock();
@@ -102,6 +104,23 @@ export function WordMatch({ seed, onEnd }: GameProps): ReactNode {
     return isThis(board.picked) ? "chosen" : "plain";
   }
 
+  const [words, meanings] = SIDES.map((side) =>
+    board[side].map((word, line) => {
+      const pick = { side, word };
+      return (
+        <Tile
+          key={side}
+          pick={pick}
+          state={stateOf(pick)}
+          shortcut={KEYS[side][line]}
+          onPress={() => choose(pick)}
+        />
+      );
+    })
+  );
+  // Large text needs the whole width for each tile.
+  const rows = largeText ? [...words, ...meanings] : zip(words, meanings);
+
   return (
     <GameFrame
       game="match"
@@ -115,20 +134,9 @@ export function WordMatch({ seed, onEnd }: GameProps): ReactNode {
       clock={clock}
     >
       <Box gap={8} style={styles.board}>
-        {board.words.map((_word, line) => (
+        {rows.map((tiles, line) => (
           <Box key={line} gap={8} style={styles.line}>
-            {SIDES.map((side) => {
-              const pick = { side, word: board[side][line] };
-              return (
-                <Tile
-                  key={side}
-                  pick={pick}
-                  state={stateOf(pick)}
-                  shortcut={KEYS[side][line]}
-                  onPress={() => choose(pick)}
-                />
-              );
-            })}
+            {tiles}
           </Box>
         ))}
       </Box>

@@ -39,9 +39,9 @@ function Unavailable({ player }: { player: Player }): ReactNode {
   const { strings } = usePreferences();
   useEffect(() => announce(strings.audio.unavailable), [strings]);
   return (
-    <Box row gap={8}>
-      <Icon name="muted" tone="incorrect" />
-      <Box grow>
+    <Box spread wrap>
+      <Box row gap={8} style={styles.fault}>
+        <Icon name="muted" tone="incorrect" />
         <Text strong>{strings.audio.unavailable}</Text>
       </Box>
       <TextButton label={strings.retry} onPress={player.toggle} />
@@ -110,5 +110,6 @@ export function PlayerStrip({ timing, player }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tight: { paddingTop: 4, paddingBottom: 10, paddingHorizontal: 14 },
+  fault: { maxWidth: "100%" },
   time: { minWidth: TOUCH_TARGET },
 });

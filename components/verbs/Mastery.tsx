@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { PERSONS, PRONOUNS, SHORT_TENSE_NAMES, TENSE_NAMES, TENSES } from "@/constants/conjugation";
 import { RADIUS } from "@/constants/layout";
 import type { Colour } from "@/constants/palette";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { cellsAt, MASTERIES, type Mastery, masteryOf } from "@/rules/mastery";
 import type { Cell } from "@/types/content";
@@ -42,6 +43,7 @@ export function MasteryDots({ cells, forms }: Props): ReactNode {
 export function MasteryGrid({ cells, forms }: Props): ReactNode {
   const { strings } = usePreferences();
   const router = useRouter();
+  const { largeText } = useLayout();
   const { masteries } = strings.verbs;
 
   return (
@@ -53,7 +55,7 @@ export function MasteryGrid({ cells, forms }: Props): ReactNode {
     >
       <Card gap={4} style={styles.card}>
         <Box row gap={4}>
-          <Box style={styles.person} />
+          {!largeText && <Box style={styles.person} />}
           {TENSES.map((tense) => (
             <Text
               key={tense}
@@ -69,8 +71,14 @@ export function MasteryGrid({ cells, forms }: Props): ReactNode {
           ))}
         </Box>
         {PERSONS.map((person) => (
-          <Box key={person} row gap={4}>
-            <Text size="caption" tone="muted" numberOfLines={1} aria-hidden style={styles.person}>
+          <Box key={person} wrap gap={4}>
+            <Text
+              size="caption"
+              tone="muted"
+              numberOfLines={1}
+              aria-hidden
+              style={largeText ? styles.personAbove : styles.person}
+            >
               {PRONOUNS[person][0]}
             </Text>
             {cells
@@ -113,6 +121,7 @@ const styles = StyleSheet.create({
   dot: { width: 7, height: 7, borderRadius: 2 },
   card: { padding: 14 },
   person: { width: 60, flexShrink: 0 },
+  personAbove: { width: "100%" },
   spot: { flex: 1, borderRadius: RADIUS.tile },
   legend: { marginTop: 8, columnGap: 12 },
 });

@@ -41,7 +41,7 @@ export function VerbTable({
   action?: ReactNode;
 }): ReactNode {
   const { strings, language } = usePreferences();
-  const { narrow } = useLayout();
+  const { narrow, largeText } = useLayout();
   const cells = cellsOf({ verbIds: [verb.id], tenses: [tense] });
   const playlist = usePlaylist(cells.map(clipOf.cell));
 
@@ -60,7 +60,7 @@ export function VerbTable({
               onPress={() => playlist.playOne(index)}
               style={styles.row}
             >
-              <Box grow wrap>
+              <Box grow wrap={!largeText}>
                 <Text
                   size={narrow ? "caption" : "small"}
                   tone="muted"

@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { GAP } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { LONGEST_QUERY, prepareSearch } from "@/course/search";
@@ -19,6 +20,7 @@ export function SearchField({
   onChange: (query: string) => void;
 }): ReactNode {
   const { strings } = usePreferences();
+  const { largeText } = useLayout();
   const { words } = useVocabulary();
   return (
     <Box gap={4} style={styles.frame}>
@@ -27,7 +29,7 @@ export function SearchField({
           role="searchbox"
           aria-label={strings.words.search}
           placeholder={strings.words.searchHint}
-          size="title"
+          size={largeText ? "caption" : "title"}
           value={query}
           maxLength={LONGEST_QUERY}
           enterKeyHint="search"

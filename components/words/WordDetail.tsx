@@ -5,6 +5,7 @@ import { Box, Card } from "@/components/ui/Box";
 import { Button, TextButton } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useStore } from "@/contexts/ProgressContext";
 import { useDates } from "@/hooks/useDates";
@@ -18,13 +19,14 @@ import { WordEntry } from "./WordEntry";
 
 function CardState({ card, onRemove }: { card: ReviewCard; onRemove: () => void }): ReactNode {
   const { words } = usePreferences().strings;
+  const { textScale } = useLayout();
   const dates = useDates();
   const now = useNow();
   const mastered = isMastered(card);
   return (
-    <Card row>
+    <Card wrap>
       <Icon name={mastered ? "correct" : "cards"} tone={mastered ? "correct" : "accent"} />
-      <Box grow>
+      <Box style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale }}>
         <Text strong>{mastered ? words.mastered : words.inReview}</Text>
         <Text size="small" tone="muted">
           {card.dueAt <= now.getTime() ? words.dueNow : words.dueAt(dates.when(card.dueAt, now))}
