@@ -7,7 +7,7 @@ type Props<Item> = Pick<LegendListProps<Item>, "keyExtractor"> & {
   ref?: Ref<unknown>;
   data: Item[];
   initialScrollIndex?: number;
-  renderItem: (row: { item: Item; index: number }) => ReactNode;
+  renderItem: (row: { item: Item; index: number; data: Item[] }) => ReactNode;
 };
 
 /** The real list draws no rows until it has been laid out. This one draws its first screenful. */
@@ -28,7 +28,7 @@ export function LegendList<Item>({
     .slice(first, first + SCREENFUL)
     .map((item, place) => (
       <Fragment key={keyExtractor(item, first + place)}>
-        {renderItem({ item, index: first + place })}
+        {renderItem({ item, index: first + place, data })}
       </Fragment>
     ));
 }

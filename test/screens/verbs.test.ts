@@ -71,7 +71,7 @@ describe("feedback", () => {
     ["soy", "estoy", "Incorrect: another verb", /soy belongs to ser, not to estar/],
     ["tení", "tuve", "Incorrect: this form is irregular", /tener as if it were regular/],
     ["duermimos", "dormimos", "Incorrect: no stem change here", /You typed duermimos/],
-    ["empezé", "empecé", "Incorrect: the spelling changes", /written c before e and i/],
+    ["empezé", "empecé", "Incorrect: the spelling, c or z", /written c before e and i/],
     ["ablé", "hablé", "Incorrect: check the letters", /^h$/],
   ])("%s for %s is %s", async (typed, form, verdict, explanation) => {
     const cell = await ask(form);
