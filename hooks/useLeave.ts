@@ -6,7 +6,8 @@ export function useLeave(parent: Href): () => void {
   const navigation = useNavigation();
   return () => {
     if (!navigation.isFocused()) return;
-    if (router.canGoBack()) router.back();
+    // The router would queue the step, and leave the screen focused for a second tap.
+    if (navigation.canGoBack()) navigation.goBack();
     else router.replace(parent, { withAnchor: true });
   };
 }

@@ -40,12 +40,22 @@ export function useSound(): SoundControl {
     };
   }, [channel, navigation, owner]);
 
-  function play(clip: string, options?: PlayOptions): void {
-    if (!navigation.isFocused()) return;
-    channel.play({ ...options, owner, clip });
+  function hintIfMuted(): void {
     void channel.speaker.isMuted?.().then((muted) => {
       if (muted) toaster.show({ icon: "muted", text: strings.audio.muted });
     });
+  }
+
+  function play(clip: string, options?: PlayOptions): void {
+    if (!navigation.isFocused()) return;
+    channel.play({ ...options, owner, clip });
+    hintIfMuted();
+  }
+
+  function resume(): void {
+    if (!channel.soundOf(owner)) return;
+    channel.resume();
+    hintIfMuted();
   }
 
   return {
@@ -53,7 +63,7 @@ export function useSound(): SoundControl {
     playing: playback?.state === "playing",
     play,
     pause: () => channel.soundOf(owner) && channel.pause(),
-    resume: () => channel.soundOf(owner) && channel.resume(),
+    resume,
     stop: () => channel.soundOf(owner) && channel.stop(),
     loaded: () => channel.soundOf(owner),
   };

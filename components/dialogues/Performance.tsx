@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
-import type { ScrollView } from "react-native";
+import { AppState, type ScrollView } from "react-native";
 
 import { ActionCard } from "@/components/ui/ActionCard";
 import { Box } from "@/components/ui/Box";
@@ -24,12 +24,16 @@ import { Scene } from "./Scene";
 /** The English of the learner's line, and a pause long enough to say it in Spanish. */
 function Cue({ line }: { line: DialogueLine }): ReactNode {
   const { dialogues } = usePreferences().strings;
-  const { fractionLeft, secondsLeft } = useCountdown(
-    useGameClock(),
-    0,
-    speakingMilliseconds(line.es)
-  );
+  const clock = useGameClock();
+  const { fractionLeft, secondsLeft } = useCountdown(clock, 0, speakingMilliseconds(line.es));
   useEffect(() => announce(`${dialogues.yourTurn}: ${line.en}`), [dialogues, line]);
+  useEffect(() => {
+    const back = AppState.addEventListener(
+      "change",
+      (state) => state === "active" && clock.resume()
+    );
+    return () => back.remove();
+  }, [clock]);
   return (
     <Box gap={8}>
       <Label tone="accent">{secondsLeft > 0 ? dialogues.yourTurn : dialogues.checkYourself}</Label>

@@ -25,7 +25,8 @@ export function AppFrame(): ReactNode {
       <StatusBar style={dark ? "light" : "dark"} />
       <Box grow fill="page">
         <Notices>
-          <Stack screenOptions={{ headerShown: false }} />
+          {/* A swipe back from anywhere would take over the waveform and the flashcard. */}
+          <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
         </Notices>
         <ToastView />
       </Box>

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useSyncExternalStore } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Box } from "@/components/ui/Box";
@@ -44,7 +44,10 @@ export function Notices({ children }: { children: ReactNode }): ReactNode {
   const text = notice?.text;
 
   useEffect(() => {
-    if (text) announce(text);
+    if (!text) return;
+    // The keyboard would hide the strip.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    announce(text);
   }, [text]);
 
   return (

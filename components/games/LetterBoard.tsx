@@ -56,6 +56,7 @@ function Tile({ letter, label, spot: { left, top, width }, state, onPress }: Til
         grow
         centred
         aria-label={label}
+        accessibilityLanguage={label === letter ? "es" : undefined}
         keepsFocus
         onPress={onPress}
         style={styles.tile}
@@ -114,7 +115,8 @@ export function LetterBoard({
               };
         return (
           <Tile
-            key={`${word.id} ${tile}`}
+            // A new width puts the tiles in place without a flight.
+            key={`${word.id} ${tile} ${width}`}
             letter={letter}
             onPress={() => onPress(tile)}
             {...look}

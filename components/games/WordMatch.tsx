@@ -47,6 +47,7 @@ function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): Re
         row
         gap={4}
         role="checkbox"
+        accessibilityLanguage={spanish ? "es" : language}
         aria-checked={state === "chosen"}
         disabled={cleared}
         keepsFocus

@@ -23,6 +23,7 @@ function Entry({ day }: { day: number }): ReactNode {
     <>
       <Touchable
         gap={4}
+        accessibilityLanguage="es"
         onPress={() => router.navigate(`/learn/vocabulary/word/${word.id}`, { withAnchor: true })}
       >
         <Box style={styles.headword}>

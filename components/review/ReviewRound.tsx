@@ -93,7 +93,7 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
     >
       <Flashcard key={position} word={word} flipped={flipped} onFlip={flip} />
       <Box row centred gap={12}>
-        <PlayButtons clip={clipOf.word(word)} text={word.headword} autoplay />
+        <PlayButtons key={position} clip={clipOf.word(word)} text={word.headword} autoplay />
       </Box>
       <Box style={{ minHeight: TOUCH_TARGET }}>{changeLast}</Box>
     </Screen>

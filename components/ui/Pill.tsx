@@ -29,7 +29,15 @@ type ChipProps = TouchableProps & { label: string; icon?: IconName; lang?: Langu
 /** A pill that can be pressed. */
 export function Chip({ label, icon, lang, on, fill = "card", ...props }: ChipProps): ReactNode {
   return (
-    <Touchable row centred gap={6} fill={on ? "accent" : fill} style={styles.pill} {...props}>
+    <Touchable
+      accessibilityLanguage={lang}
+      row
+      centred
+      gap={6}
+      fill={on ? "accent" : fill}
+      style={styles.pill}
+      {...props}
+    >
       <Text size="small" lang={lang} tone={on ? "onFill" : "ink"}>
         {label}
       </Text>

@@ -51,7 +51,8 @@ export function Scrubber({
   return (
     <View
       accessible
-      role="slider"
+      // iOS does not read role="slider" as adjustable; the web reads this as a slider.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}

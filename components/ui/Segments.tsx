@@ -46,6 +46,7 @@ export function Segments<Value extends string | number>({
         return (
           <Touchable
             key={value}
+            accessibilityLanguage={langOf?.(value)}
             role={tabs ? "tab" : "radio"}
             {...(tabs ? { "aria-selected": on } : { "aria-checked": on })}
             onPress={() => onSelect(value)}

@@ -46,11 +46,11 @@ export function Span({
   style,
   ...props
 }: SpanProps): ReactNode {
-  const { colours } = usePreferences();
+  const { colours, language } = usePreferences();
   return (
     <NativeText
       lang={lang}
-      accessibilityLanguage={lang}
+      accessibilityLanguage={lang ?? language}
       style={[
         style,
         joinStyles(styles, { italic, strong, struck }),

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { TOUCH_TARGET } from "@/constants/layout";
+import { usePreferences } from "@/contexts/PreferencesContext";
 
 import { type BoxProps, useArranged } from "./Box";
 
@@ -17,12 +18,16 @@ export function Touchable({
   role = "button",
   onPress,
   keepsFocus,
+  accessibilityLanguage,
   ...props
 }: TouchableProps): ReactNode {
+  const { language } = usePreferences();
   const { style, ...others } = useArranged(props);
   return (
     <Pressable
       role={role}
+      // iOS reads a control as one piece, in the control's own language.
+      accessibilityLanguage={accessibilityLanguage ?? language}
       onPress={() => onPress()}
       onMouseDown={(event) => keepsFocus && event.preventDefault()}
       // The browser presses buttons with Space, but leaves radios and tabs to the app.

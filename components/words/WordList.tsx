@@ -38,7 +38,13 @@ function WordRow({ word, height, selected, last, onOpen }: RowProps): ReactNode 
       outline="hairline"
       style={[joinStyles(styles, "row", { last }), { height }]}
     >
-      <Touchable grow aria-current={selected} onPress={() => onOpen(word)} style={styles.words}>
+      <Touchable
+        grow
+        accessibilityLanguage="es"
+        aria-current={selected}
+        onPress={() => onOpen(word)}
+        style={styles.words}
+      >
         <Text
           lang="es"
           strong={selected}
