@@ -100,6 +100,7 @@ export function ListeningQuestions({
   return (
     <Screen
       {...header}
+      brief
       phase={position}
       page={position}
       pinned={<PlayerCard timing={exercise} player={player} wayOut={wayOut} />}

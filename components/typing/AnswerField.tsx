@@ -56,7 +56,7 @@ export function AnswerField({ ref, text, verdict, compact, onChange, onSubmit }:
       aria-label={strings.typing.answer}
       lang="es"
       size="display"
-      autoFocus
+      autoFocus={!verdict}
       value={text}
       maxLength={LONGEST_ANSWER}
       selection={text === "" ? undefined : placed}

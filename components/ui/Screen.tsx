@@ -11,7 +11,7 @@ import { joinStyles } from "./joinStyles";
 import { TapShield } from "./TapShield";
 
 /** On a large screen an exercise stops at this height, so its buttons stay near its question. */
-const EXERCISE_HEIGHT = 800;
+const EXERCISE_HEIGHT = 780;
 
 export type ScreenProps = HeaderProps & {
   children: ReactNode;
@@ -23,6 +23,8 @@ export type ScreenProps = HeaderProps & {
   footer?: ReactNode;
   /** One column of reading width, rather than the whole page. */
   column?: boolean;
+  /** The content is too little to spread over a tall screen, as a column's always is. */
+  brief?: boolean;
   /** The content is a list that scrolls by itself. */
   fixed?: boolean;
   /** When this changes, taps are ignored for a moment: the second half of a double tap. */
@@ -40,6 +42,7 @@ export function Screen({
   companion,
   footer,
   column,
+  brief = column,
   fixed,
   phase,
   page,
@@ -79,10 +82,10 @@ export function Screen({
 
   return (
     <Box grow fill="page" role="main" style={frame}>
-      <KeyboardAvoidingView behavior="padding" style={styles.middle}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Box
           grow
-          style={wide && Boolean(footer) && styles.exercise}
+          style={wide && brief && styles.exercise}
           onLayout={onRoom && (({ nativeEvent }) => onRoom(nativeEvent.layout.height))}
         >
           <Box style={[measure, styles.header]}>
@@ -112,7 +115,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  middle: { flex: 1, justifyContent: "center" },
   exercise: { maxHeight: EXERCISE_HEIGHT },
   // However long the feedback, a little of the question stays in sight.
   glimpsed: { minHeight: 64 },
