@@ -63,7 +63,7 @@ export const test = base.extend<Fixtures, { build: StaticServer }>({
       const problems: string[] = [];
       context.on("console", (message) => {
         if (["error", "warning"].includes(message.type()))
-          problems.push(`Console ${message.type()}: ${message.text()}`);
+          problems.push(`Console ${message.type()} at ${message.page()?.url()}: ${message.text()}`);
       });
       context.on("weberror", (failure) => {
         problems.push(`Page error: ${failure.error().stack || failure.error().message}`);
