@@ -38,6 +38,15 @@
         outline: 2px solid light-dark(#3b352b, #d6d3d1);
         outline-offset: -2px;
       }
+      main:focus-visible {
+        outline: none;
+      }
+      /* A covered screen is taken out of the layout, where a long list would find every row to be of
+         no height and try to draw them all. */
+      [aria-hidden="true"][style*="display: none"]:has([data-measured]) {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-reduced-motion: no-preference) {
         [data-appear="fade"] {
           animation: fade 200ms;

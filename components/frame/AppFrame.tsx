@@ -8,6 +8,7 @@ import { usePreferences } from "@/contexts/PreferencesContext";
 import { offlineCopy } from "@/device/offlineCopy";
 
 import { Notices } from "./Notices";
+import { RouteShield } from "./RouteShield";
 import { ToastView } from "./ToastView";
 
 /** What surrounds every screen: the stack, the status bar, notices and toasts. */
@@ -28,6 +29,7 @@ export function AppFrame(): ReactNode {
           {/* A swipe back from anywhere would take over the waveform and the flashcard. */}
           <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
         </Notices>
+        <RouteShield />
         <ToastView />
       </Box>
     </ThemeProvider>

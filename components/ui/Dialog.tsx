@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "expo-router";
+import { type ReactNode, useEffect } from "react";
 import { Modal, ScrollView, StyleSheet } from "react-native";
 
 import { GUTTER } from "@/constants/layout";
@@ -8,6 +9,10 @@ import { Box } from "./Box";
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
 export function Dialog({ label, onClose, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  // A modal floats over every screen, so it must not outlast its own.
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
+
   return (
     <Modal
       transparent

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER, MAXIMUM_WIDTH } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
+import { useScreenFocus } from "@/hooks/useScreenFocus";
 
 import { Box } from "./Box";
 import { Header, type HeaderProps } from "./Header";
@@ -52,6 +53,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { wide, short, largeText } = useLayout();
+  const focusable = useScreenFocus();
   const measure = joinStyles(styles, "measure", column ? "column" : "page");
   const scrolled = [styles.content, { paddingBottom: footer ? 4 : bottom + GUTTER }];
   const frame = {
@@ -62,7 +64,7 @@ export function Screen({
   };
 
   const content = fixed ? (
-    <Box grow style={measure}>
+    <Box grow dataSet={{ measured: "" }} style={measure}>
       {children}
     </Box>
   ) : (
@@ -81,7 +83,7 @@ export function Screen({
   );
 
   return (
-    <Box grow fill="page" role="main" style={frame}>
+    <Box grow fill="page" role="main" style={frame} {...focusable}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Box
           grow
