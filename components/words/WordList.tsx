@@ -16,6 +16,10 @@ import { meaningOf, withArticle } from "@/rules/words";
 import type { Word } from "@/types/content";
 
 const ROW_PADDING = 10;
+const PHONE_KEYBOARD = {
+  keyboardDismissMode: "on-drag",
+  keyboardShouldPersistTaps: "handled",
+} as const;
 
 /** A gloss fits one line; a Spanish definition needs two. */
 const MEANINGS = { en: { size: "small", lines: 1 }, es: { size: "caption", lines: 2 } } as const;
@@ -105,8 +109,7 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
       initialScrollIndex={firstIndex || undefined}
       drawDistance={2 * estimate}
       recycleItems
-      keyboardDismissMode={process.env.EXPO_OS === "web" ? "none" : "on-drag"}
-      keyboardShouldPersistTaps="handled"
+      {...(process.env.EXPO_OS !== "web" && PHONE_KEYBOARD)}
       style={styles.list}
       contentContainerStyle={{ paddingBottom: clearance }}
     />
