@@ -52,7 +52,10 @@ export function DialoguePage({
 
   const clips = lines.map((_line, index) => clipOf.line(dialogue, index));
   const playlist = usePlaylist(clips, useProgress("settings").defaultSpeed, (index) => {
-    if (!heard.has(index) && heard.add(index).size === lines.length) complete();
+    if (heard.has(index) || heard.add(index).size < lines.length) return;
+    complete();
+    // The ways on are under the last line.
+    scroller.current?.scrollToEnd({ animated: !still });
   });
   const { current, running } = playlist;
 

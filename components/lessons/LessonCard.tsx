@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { Box, Card } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
@@ -7,8 +8,10 @@ import { Message } from "@/components/ui/Message";
 import { Label, Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { LESSONS } from "@/course/lessons";
+import { useDeck } from "@/hooks/useDeck";
 import { useProgress } from "@/hooks/useProgress";
 import { pendingLesson, percentDone, stepsDoneOf } from "@/rules/lessons";
+import { REVIEW_ROUND_SIZE } from "@/rules/reviewRound";
 
 import { StepLine } from "./StepLine";
 
@@ -17,6 +20,8 @@ export function LessonCard(): ReactNode {
   const { strings, titleOf } = usePreferences();
   const { lessons, percent } = strings;
   const router = useRouter();
+  const { due } = useDeck();
+  const review = (): void => router.navigate("/review");
   const records = useProgress("lessons");
   const lesson = pendingLesson(LESSONS, records);
   const course = `${lessons.course} ${percent(percentDone(LESSONS, records))}`;
@@ -24,7 +29,7 @@ export function LessonCard(): ReactNode {
   if (!lesson) {
     return (
       <Message icon="flag" title={course} text={lessons.keepReviewing}>
-        <Button label={strings.review.start} onPress={() => router.navigate("/review")} />
+        <Button label={strings.review.start} onPress={review} />
       </Message>
     );
   }
@@ -41,6 +46,14 @@ export function LessonCard(): ReactNode {
       </Box>
       <StepLine lesson={lesson} stepsDone={stepsDoneOf(lesson, records)} />
       <Button label={strings.continue} onPress={() => router.navigate(`/lesson/${lesson.id}`)} />
+      {/* Someone who only ever presses Continue would otherwise not see the backlog grow. */}
+      {due.length > REVIEW_ROUND_SIZE && (
+        <Box centred style={styles.reminder}>
+          <TextButton icon="cards" label={strings.review.backlog(due.length)} onPress={review} />
+        </Box>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ reminder: { marginVertical: -10 } });

@@ -7,6 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { VerbHeading, VerbTable } from "@/components/verbs/VerbTable";
 import { TENSE_NAMES } from "@/constants/conjugation";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { useKeys } from "@/hooks/useKeys";
 import type { Tense, Verb } from "@/types/content";
 
 export function TableStep({
@@ -19,6 +20,7 @@ export function TableStep({
   onPractise: () => void;
 }): ReactNode {
   const { strings } = usePreferences();
+  useKeys((key) => key === "Enter" && onPractise);
   return (
     <Screen
       title={upperFirst(TENSE_NAMES[tense])}

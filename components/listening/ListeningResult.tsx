@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
+import { useKeys } from "@/hooks/useKeys";
 import type { Player } from "@/hooks/usePlayer";
 import type { Marking } from "@/rules/listening";
 import { POINTS } from "@/rules/points";
@@ -43,6 +44,8 @@ export function ListeningResult({
   const { strings } = usePreferences();
   const { wide } = useLayout();
   const { attempt, score, newBest, examPassed } = marking;
+
+  useKeys((key) => key === "Enter" && onFinish);
 
   const details = [strings.pointsEarned(score * POINTS.answer)];
   const plays = Math.round(attempt.heardSeconds / exercise.duration);

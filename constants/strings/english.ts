@@ -257,6 +257,7 @@ export const ENGLISH = {
   },
   review: {
     start: "Start review",
+    backlog: (value: number) => `${number(value)} cards are waiting for review`,
     getCards: "Get your first cards",
     dueCards: (value: number) => `Due cards: ${number(value)}`,
     dueNow: (value: number): string => (value === 1 ? "card due now" : "cards due now"),

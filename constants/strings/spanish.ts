@@ -263,6 +263,7 @@ export const SPANISH: Strings = {
   },
   review: {
     start: "Empezar el repaso",
+    backlog: (value) => `${number(value)} tarjetas esperan repaso`,
     getCards: "Consigue tus primeras tarjetas",
     dueCards: (value) => `Por repasar: ${number(value)}`,
     dueNow: (value) => (value === 1 ? "tarjeta pendiente" : "tarjetas pendientes"),
