@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Box, Card } from "@/components/ui/Box";
-import { Button } from "@/components/ui/Button";
+import { Button, TextButton } from "@/components/ui/Button";
 import { Message } from "@/components/ui/Message";
 import { Label, Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
