@@ -23,7 +23,10 @@ export function PlayButton({ clip, text, slow, autoplay, size }: Props): ReactNo
   const playUnasked = useEffectEvent(play);
 
   useEffect(() => {
-    if (autoplay) playUnasked();
+    if (!autoplay) return undefined;
+    // Making a player takes a moment, so the text is drawn first.
+    const timer = setTimeout(() => playUnasked());
+    return () => clearTimeout(timer);
   }, [autoplay, clip]);
 
   return (

@@ -15,48 +15,63 @@ import { Wordmark } from "./Wordmark";
 
 export const CAPSULE_CLEARANCE = 72;
 
-/** The web's tab bar: a floating capsule, or a side rail on a large screen. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+type TabProps = {
+  index: number;
+  routeKey: string;
+  selected: boolean;
+  navigation: BottomTabBarProps["navigation"];
+};
+
+function Tab({ index, routeKey, selected, navigation }: TabProps): ReactNode {
   const { strings } = usePreferences();
   const { rail, narrow, largeText } = useLayout();
+  const { route, title, icon, selectedIcon } = TABS[index];
+  const tone = selected ? "accent" : "muted";
+  const selectedFill = rail ? "card" : "page";
 
-  const tabs = TABS.map(({ route, title, icon, selectedIcon }, index) => {
-    const selected = state.index === index;
-    const tone = selected ? "accent" : "muted";
-    const open = (): void => {
-      // A stack hears this and returns to its first screen when its own tab is pressed again.
-      navigation.emit({
-        type: "tabPress",
-        target: state.routes[index].key,
-        canPreventDefault: true,
-      });
-      if (!selected) navigation.navigate(route);
-    };
-    return (
-      <Touchable
-        key={route}
-        role="tab"
-        aria-selected={selected}
-        aria-label={strings.tabs[title]}
-        row={rail}
-        fill={selected ? (rail ? "card" : "page") : undefined}
-        onPress={open}
-        style={rail ? styles.railTab : styles.capsuleTab}
-      >
-        <Icon name={selected ? selectedIcon : icon} tone={tone} size={22} />
-        {(rail || !largeText) && (
-          <Text
-            size={rail ? "body" : "caption"}
-            tone={tone}
-            strong={selected}
-            style={narrow && styles.tightLabel}
-          >
-            {strings.tabs[title]}
-          </Text>
-        )}
-      </Touchable>
-    );
-  });
+  function open(): void {
+    // A stack hears this and returns to its first screen when its own tab is pressed again.
+    navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
+    if (!selected) navigation.navigate(route);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={strings.tabs[title]}
+      row={rail}
+      fill={selected ? selectedFill : undefined}
+      onPress={open}
+      style={rail ? styles.railTab : styles.capsuleTab}
+    >
+      <Icon name={selected ? selectedIcon : icon} tone={tone} size={22} />
+      {(rail || !largeText) && (
+        <Text
+          size={rail ? "body" : "caption"}
+          tone={tone}
+          strong={selected}
+          style={narrow && styles.tightLabel}
+        >
+          {strings.tabs[title]}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** The web's tab bar: a floating capsule, or a side rail on a large screen. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { rail } = useLayout();
+  const tabs = state.routes.map(({ key }, index) => (
+    <Tab
+      key={key}
+      index={index}
+      routeKey={key}
+      selected={state.index === index}
+      navigation={navigation}
+    />
+  ));
 
   return rail ? (
     <Box role="navigation" style={styles.rail}>

@@ -94,7 +94,8 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
       ref={list}
       data={words}
       extraData={selected}
-      keyExtractor={({ id }) => id}
+      // Equal rows are keyed by place, so that new results change their text and move nothing.
+      keyExtractor={({ id }, index) => (height ? String(index) : id)}
       renderItem={({ item, index, data }) => (
         <WordRow
           word={item}
