@@ -1,5 +1,7 @@
 import type { Person, Tense } from "@/types/content";
+import type { TypingMode } from "@/types/progress";
 
+export const TYPING_MODES: TypingMode[] = ["conjugate", "dictation"];
 export const TENSES: Tense[] = ["presente", "preterito", "imperfecto", "futuro"];
 export const PERSONS: Person[] = ["yo", "tu", "el", "nosotros", "vosotros", "ellos"];
 

@@ -52,8 +52,6 @@ import bed from "@iconify-icons/material-symbols/hotel-outline";
 import info from "@iconify-icons/material-symbols/info-outline";
 import pairs from "@iconify-icons/material-symbols/join-inner";
 import key from "@iconify-icons/material-symbols/key-outline";
-import chevronDown from "@iconify-icons/material-symbols/keyboard-arrow-down";
-import chevronUp from "@iconify-icons/material-symbols/keyboard-arrow-up";
 import keyboard from "@iconify-icons/material-symbols/keyboard-outline";
 import hint from "@iconify-icons/material-symbols/lightbulb-outline";
 import link from "@iconify-icons/material-symbols/link";
@@ -66,7 +64,6 @@ import luggage from "@iconify-icons/material-symbols/luggage-outline";
 import mail from "@iconify-icons/material-symbols/mail-outline";
 import bookFilled from "@iconify-icons/material-symbols/menu-book";
 import book from "@iconify-icons/material-symbols/menu-book-outline";
-import medal from "@iconify-icons/material-symbols/military-tech";
 import mood from "@iconify-icons/material-symbols/mood-outline";
 import museum from "@iconify-icons/material-symbols/museum-outline";
 import arrows from "@iconify-icons/material-symbols/open-with";
@@ -106,7 +103,6 @@ import spelling from "@iconify-icons/material-symbols/spellcheck";
 import stairs from "@iconify-icons/material-symbols/stairs-outline";
 import star from "@iconify-icons/material-symbols/star-outline";
 import stethoscope from "@iconify-icons/material-symbols/stethoscope";
-import stop from "@iconify-icons/material-symbols/stop";
 import store from "@iconify-icons/material-symbols/storefront-outline";
 import cardsFilled from "@iconify-icons/material-symbols/style";
 import cards from "@iconify-icons/material-symbols/style-outline";
@@ -160,9 +156,7 @@ export const ICONS = {
   cart,
   chart,
   check,
-  chevronDown,
   chevronRight,
-  chevronUp,
   chosen,
   clock,
   close,
@@ -204,7 +198,6 @@ export const ICONS = {
   luggage,
   mail,
   masks,
-  medal,
   mind,
   money,
   mood,
@@ -251,7 +244,6 @@ export const ICONS = {
   stairs,
   star,
   stethoscope,
-  stop,
   store,
   subway,
   table,

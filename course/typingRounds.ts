@@ -1,9 +1,8 @@
+import { PERSONS, TYPING_MODES } from "@/constants/conjugation";
 import { type RoundPlan, TYPING_ROUND_SIZE } from "@/rules/typingRound";
 import type { TypingChoice, TypingMode } from "@/types/progress";
 
 import { cellsOf } from "./verbs";
-
-const MODES: TypingMode[] = ["conjugate", "dictation"];
 
 type Address = Partial<Record<"verb" | "tense" | "person" | "mode", unknown>>;
 
@@ -17,13 +16,13 @@ export function roundAt(
 ): { plan: RoundPlan; mode: TypingMode } | undefined {
   const { verb, tense, person } = address;
   const choice: Partial<TypingChoice> = verb || tense ? {} : remembered;
-  const mode = MODES.find((known) => known === address.mode) ?? choice.mode ?? "conjugate";
+  const mode = TYPING_MODES.find((known) => known === address.mode) ?? choice.mode ?? "conjugate";
   const pool = cellsOf({
     ...choice,
     mode,
     vosotros: remembered.vosotros || person === "vosotros",
   }).filter((cell) => (!verb || cell.verb.id === verb) && (!tense || cell.tense === tense));
   const first = pool.find((cell) => cell.person === person);
-  if (pool.length === 0 || (person && !first)) return undefined;
+  if (pool.length === 0 || (person && !PERSONS.some((known) => known === person))) return undefined;
   return { mode, plan: { pool, first, size: TYPING_ROUND_SIZE } };
 }

@@ -16,7 +16,7 @@ import tener from "@/assets/content/verbs/tener.json";
 import ver from "@/assets/content/verbs/ver.json";
 import vivir from "@/assets/content/verbs/vivir.json";
 import { PERSONS, TENSES } from "@/constants/conjugation";
-import type { Cell, Lookalike, Person, Tense, Verb } from "@/types/content";
+import type { Cell, Language, Lookalike, Person, Tense, Verb } from "@/types/content";
 import type { TypingChoice } from "@/types/progress";
 
 import { clipOf } from "./clips";
@@ -39,6 +39,10 @@ export const VERBS = [
   ver,
 ] as Verb[];
 export const LOOKALIKES: Lookalike[] = lookalikes;
+
+export function glossOf({ glossEs, glossEn }: Verb, language: Language): string {
+  return language === "es" ? glossEs : glossEn;
+}
 
 export function cellId(verbId: string, tense: Tense, person: Person): string {
   return `${verbId}/${tense}_${person}`;

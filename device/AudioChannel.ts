@@ -1,4 +1,5 @@
 import type { Sound, SoundEvent, Speaker } from "./audio";
+import { Signal } from "./Signal";
 
 export type PlayOptions = {
   rate?: number;
@@ -18,16 +19,13 @@ export type Playback = PlayOptions & {
 export class AudioChannel {
   private playback?: Playback;
   private sound?: Sound;
-  private readonly listeners = new Set<() => void>();
+  private readonly changed = new Signal();
 
   constructor(readonly speaker: Speaker) {}
 
   getPlayback = (): Playback | undefined => this.playback;
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.changed.subscribe;
 
   play(request: Omit<Playback, "state">): void {
     this.sound?.release();
@@ -69,6 +67,6 @@ export class AudioChannel {
 
   private publish(playback: Playback | undefined): void {
     this.playback = playback;
-    for (const listener of this.listeners) listener();
+    this.changed.notify();
   }
 }

@@ -2,6 +2,7 @@ import { applyChanges, mergeChanges, NEW_PROGRESS } from "@/rules/changes";
 import type { Changes, Progress } from "@/types/progress";
 
 import { loadRecords, saveRecords } from "./records";
+import { Signal } from "./Signal";
 import type { Storage } from "./storage";
 import type { StoredRecord } from "./storedFormat";
 
@@ -34,7 +35,7 @@ export class ProgressStore {
     ready: false,
     damaged: false,
   };
-  private readonly listeners = new Set<() => void>();
+  private readonly changed = new Signal();
   private queue = Promise.resolve();
   /** Until a read succeeds nothing is written: updates wait here to be replayed on what it finds. */
   private waiting?: ((progress: Progress) => Changes)[] = [];
@@ -46,10 +47,7 @@ export class ProgressStore {
 
   getSnapshot = (): Snapshot => this.snapshot;
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.changed.subscribe;
 
   update = (update: Update): void => {
     const now = new Date();
@@ -123,6 +121,6 @@ export class ProgressStore {
 
   private publish(change: Partial<Snapshot>): void {
     this.snapshot = { ...this.snapshot, ...change };
-    for (const listener of this.listeners) listener();
+    this.changed.notify();
   }
 }

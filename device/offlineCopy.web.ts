@@ -1,17 +1,18 @@
 import { DOWNLOAD_CHANNEL } from "@/constants/offline";
 
 import type { CopyState, OfflineCopy } from "./offlineCopy";
+import { Signal } from "./Signal";
 
 // The development server has no service worker, and some private windows allow none.
 const workers = __DEV__ ? undefined : navigator.serviceWorker;
-const listeners = new Set<() => void>();
+const changed = new Signal();
 let state: CopyState | undefined = workers && !workers.controller ? 0 : undefined;
 
 /** Only the first download is reported. An update arrives quietly, behind a copy that works. */
 function report(next: CopyState): void {
   if (typeof state !== "number" || next === state) return;
   state = next;
-  for (const listener of listeners) listener();
+  changed.notify();
 }
 
 async function download(container: ServiceWorkerContainer): Promise<void> {
@@ -27,10 +28,7 @@ async function download(container: ServiceWorkerContainer): Promise<void> {
 
 export const offlineCopy: OfflineCopy = {
   getState: () => state,
-  subscribe: (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  subscribe: changed.subscribe,
   start: () => {
     if (workers) download(workers).catch(() => report("failed"));
   },

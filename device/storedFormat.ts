@@ -1,6 +1,6 @@
 import * as schema from "valibot";
 
-import { TENSES } from "@/constants/conjugation";
+import { TENSES, TYPING_MODES } from "@/constants/conjugation";
 import { SPEEDS } from "@/constants/playback";
 import type { Changes } from "@/types/progress";
 
@@ -48,7 +48,7 @@ const tables = schema.strictObject({
         verbIds: array(string()),
         tenses: array(picklist(TENSES)),
         vosotros: boolean(),
-        mode: picklist(["conjugate", "dictation"]),
+        mode: picklist(TYPING_MODES),
       }),
     })
   ),

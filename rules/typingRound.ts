@@ -36,7 +36,20 @@ export function missedCells({ cells, answers }: TypingRound): Cell[] {
   return [...new Set(answered.filter((_cell, index) => answers[index].kind !== "correct"))];
 }
 
-/** Every form of the round, and then one more try at each that was missed. */
+/** Whether the learner missed the cell, and so was shown it, earlier than `position`. */
+export function missedBefore(
+  { cells, answers }: TypingRound,
+  cell: Cell,
+  position: number
+): boolean {
+  return missedCells({ cells, answers: answers.slice(0, position) }).includes(cell);
+}
+
+/** Every form of the round, and then each missed one that the round has not already asked again. */
 export function typingQueue(round: TypingRound): Cell[] {
-  return [...round.cells, ...missedCells(round)];
+  const { cells } = round;
+  const returning = missedCells(round).filter(
+    (cell) => !missedBefore(round, cell, cells.lastIndexOf(cell))
+  );
+  return [...cells, ...returning];
 }

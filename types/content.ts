@@ -58,6 +58,7 @@ export type Verb = {
   id: string;
   order: number;
   infinitive: string;
+  glossEs: string;
   glossEn: string;
   kind: "regular" | "stemChanging" | "irregular";
   forms: Record<Tense, string[]>;

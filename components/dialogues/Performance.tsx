@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState, type ScrollView } from "react-native";
 
+import { SoundHint } from "@/components/audio/SoundHint";
 import { ActionCard } from "@/components/ui/ActionCard";
 import { Box } from "@/components/ui/Box";
 import { Button, ButtonRow } from "@/components/ui/Button";
@@ -113,6 +114,7 @@ export function Performance({ header, dialogue, part, onEnd }: Props): ReactNode
       }
     >
       <Scene dialogue={dialogue} />
+      <SoundHint />
       {lines.slice(0, hidden ? position : position + 1).map((line, index) => (
         <Bubble
           key={index}

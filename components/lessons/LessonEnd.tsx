@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Figures } from "@/components/progress/Figures";
 import { Appear } from "@/components/ui/Appear";
@@ -52,7 +52,8 @@ export function LessonEnd({ lesson, replay }: { lesson: Lesson; replay: boolean 
   const router = useRouter();
   const leave = useLeave("/");
   const next = lessonAfter(lesson, LESSONS, useProgress("lessons"));
-  if (!next) return <CourseEnd />;
+  const [arrived, setArrived] = useState(false);
+  if (arrived) return <CourseEnd />;
 
   const words = wordIdsOf(lesson).map((id) => byId[id]);
   const gains = [!replay && strings.pointsEarned(POINTS.lesson), strings.words.count(words.length)];
@@ -61,8 +62,8 @@ export function LessonEnd({ lesson, replay }: { lesson: Lesson; replay: boolean 
       title={titleOf(lesson)}
       closeTo="/"
       other={{ label: strings.done, onPress: leave }}
-      onFinish={() => router.replace(`/lesson/${next.id}`)}
-      finishLabel={lessons.nextLesson}
+      onFinish={() => (next ? router.replace(`/lesson/${next.id}`) : setArrived(true))}
+      finishLabel={next ? lessons.nextLesson : strings.continue}
       result={
         <Appear spring>
           <Message
@@ -72,7 +73,7 @@ export function LessonEnd({ lesson, replay }: { lesson: Lesson; replay: boolean 
           >
             <StepLine lesson={lesson} stepsDone={lesson.steps.length} />
             <Text size="small" tone="muted" centred>
-              {lessons.nextStop(titleOf(next))}
+              {lessons.nextStop(next ? titleOf(next) : lessons.endOfLine)}
             </Text>
           </Message>
         </Appear>

@@ -25,6 +25,7 @@ export function TableStep({
     <Screen
       title={upperFirst(TENSE_NAMES[tense])}
       column
+      lang="es"
       phase="table"
       footer={
         <ActionCard>

@@ -11,7 +11,6 @@ import { usePreferences } from "@/contexts/PreferencesContext";
 import { useStore } from "@/contexts/ProgressContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { useKeys } from "@/hooks/useKeys";
-import { useProgress } from "@/hooks/useProgress";
 import { addCards } from "@/rules/deck";
 import type { ExerciseProps } from "@/types/exercise";
 
@@ -24,10 +23,7 @@ export function WordsStep({
   const { strings } = usePreferences();
   const { byId } = useVocabulary();
   const store = useStore();
-  const cards = useProgress("cards");
-  // Each word passed has become a card, so a set left half-way resumes at the first without one.
-  const firstNew = wordIds.findIndex((id) => !cards[id]);
-  const [position, setPosition] = useState(Math.max(0, firstNew));
+  const [position, setPosition] = useState(0);
   const last = position === wordIds.length - 1;
   const previous = (): void => setPosition(Math.max(0, position - 1));
 

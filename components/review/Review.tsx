@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useDeck } from "@/hooks/useDeck";
@@ -19,6 +20,7 @@ export function Review(): ReactNode {
   ) : (
     <Screen title={strings.places.review} closeTo="/practice" column>
       <ReviewOutlook onStart={start} />
+      {due.length > 0 && <Button label={strings.review.start} onPress={() => start(due)} />}
     </Screen>
   );
 }

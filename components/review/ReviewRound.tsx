@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { PlayButtons } from "@/components/audio/PlayButton";
+import { SoundHint } from "@/components/audio/SoundHint";
 import { ActionCard } from "@/components/ui/ActionCard";
 import { Box } from "@/components/ui/Box";
 import { Button, TextButton } from "@/components/ui/Button";
@@ -95,7 +96,7 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
       <Box row centred gap={12}>
         <PlayButtons key={position} clip={clipOf.word(word)} text={word.headword} autoplay />
       </Box>
-      <Box style={{ minHeight: TOUCH_TARGET }}>{changeLast}</Box>
+      <Box style={{ minHeight: TOUCH_TARGET }}>{position === 0 ? <SoundHint /> : changeLast}</Box>
     </Screen>
   );
 }

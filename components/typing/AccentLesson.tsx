@@ -28,7 +28,7 @@ function useTwin({ form }: Cell, typed: string): (Spoken & { note: string }) | u
     };
   }
   const lookalike = LOOKALIKES.find(({ spelling }) => spelling === withoutAccents(form));
-  if (!lookalike) return undefined;
+  if (!lookalike || lookalike.spelling === form) return undefined;
   const { spelling, meaning } = lookalike;
   return {
     spelling,

@@ -9,12 +9,14 @@ import { Text } from "@/components/ui/Text";
 import { PERSON_LABELS, PRONOUNS, TENSE_NAMES } from "@/constants/conjugation";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
+import { glossOf } from "@/course/verbs";
 import type { Cell } from "@/types/content";
 
 type Props = { cell: Cell; spoken: boolean; compact: boolean };
 
 export function TypingPrompt({ cell, spoken, compact }: Props): ReactNode {
-  const { typing } = usePreferences().strings;
+  const { strings, language } = usePreferences();
+  const { typing } = strings;
   const { verb, person, tense } = cell;
   const size = compact ? "small" : "body";
 
@@ -49,7 +51,7 @@ export function TypingPrompt({ cell, spoken, compact }: Props): ReactNode {
             </Text>
             {!compact && (
               <Text size="small" tone="muted" centred>
-                {verb.glossEn}
+                {glossOf(verb, language)}
               </Text>
             )}
           </Box>

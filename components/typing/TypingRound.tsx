@@ -12,7 +12,7 @@ import { useKeys } from "@/hooks/useKeys";
 import { useRecord } from "@/hooks/useRecord";
 import { useTurns } from "@/hooks/useTurns";
 import { typeForm } from "@/rules/mastery";
-import { typingQueue } from "@/rules/typingRound";
+import { missedBefore, typingQueue } from "@/rules/typingRound";
 import { judge, LONGEST_ANSWER, type Verdict } from "@/rules/verdict";
 import type { Cell } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
@@ -39,7 +39,8 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
   const [cramped, setCramped] = useState(false);
 
   const { position, answers } = turns;
-  const queue = typingQueue({ cells, answers });
+  const round = { cells, answers };
+  const queue = typingQueue(round);
   const cell = queue.at(position);
   const verdict = answers.at(position);
   const secondTry = position >= cells.length;
@@ -53,7 +54,7 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
     // An explanation needs the room that the keyboard takes.
     if (result.kind !== "correct") field.current?.blur();
     haptic(result.kind);
-    record(typeForm(asked, result.kind === "correct", secondTry));
+    record(typeForm(asked, result.kind === "correct", missedBefore(round, asked, position)));
     if (soFar.length === cells.length) onComplete?.();
   }
 
@@ -65,7 +66,7 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
 
   useKeys((key) => key === "Enter" && cell && (verdict ? goOn : () => check(cell)));
 
-  if (!cell) return <TypingSummary title={title} round={{ cells, answers }} {...summary} />;
+  if (!cell) return <TypingSummary title={title} round={round} {...summary} />;
 
   const proceed = verdict ? goOn : () => check(cell);
   const explaining = verdict !== undefined && verdict.kind !== "correct";

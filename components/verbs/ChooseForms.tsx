@@ -10,7 +10,7 @@ import { Chip } from "@/components/ui/Pill";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
-import { TENSE_NAMES, TENSES } from "@/constants/conjugation";
+import { TENSE_NAMES, TENSES, TYPING_MODES } from "@/constants/conjugation";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { cellsOf, EVERY_FORM, VERBS } from "@/course/verbs";
 import { useTypingChoice } from "@/hooks/useTypingChoice";
@@ -90,7 +90,7 @@ export function ChooseForms(): ReactNode {
             <Segments
               label={typing.mode}
               fill="card"
-              values={["conjugate", "dictation"]}
+              values={TYPING_MODES}
               selected={choice.mode}
               nameOf={(mode) => typing.modes[mode]}
               onSelect={(mode) => change({ mode })}

@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { GUIDES } from "@/course/guides";
-import { CELLS, cellsOf, VERBS } from "@/course/verbs";
+import { CELLS, cellsOf, glossOf, VERBS } from "@/course/verbs";
 import { useProgress } from "@/hooks/useProgress";
 import { useTypingChoice } from "@/hooks/useTypingChoice";
 import { cellsAt } from "@/rules/mastery";
@@ -29,14 +29,14 @@ export function VerbList(): ReactNode {
   const [regular, stemChanging, irregular] = KINDS.map((kind) => (
     <Section key={kind} label={strings.verbs.groups[kind]}>
       <Group>
-        {VERBS.filter((verb) => verb.kind === kind).map(({ id, infinitive, glossEn }) => (
+        {VERBS.filter((verb) => verb.kind === kind).map((verb) => (
           <Row
-            key={id}
-            title={infinitive}
+            key={verb.id}
+            title={verb.infinitive}
             lang="es"
-            detail={glossEn}
-            status={<MasteryDots cells={cellsOf({ verbIds: [id] })} forms={forms} />}
-            onPress={() => router.navigate(`/learn/verbs/${id}`)}
+            detail={glossOf(verb, language)}
+            status={<MasteryDots cells={cellsOf({ verbIds: [verb.id] })} forms={forms} />}
+            onPress={() => router.navigate(`/learn/verbs/${verb.id}`)}
           />
         ))}
       </Group>

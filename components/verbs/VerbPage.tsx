@@ -2,7 +2,6 @@ import { upperFirst } from "es-toolkit/string";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import { SoundHint } from "@/components/audio/SoundHint";
 import { Button } from "@/components/ui/Button";
 import { Panes } from "@/components/ui/Grid";
 import { Group } from "@/components/ui/Group";
@@ -52,7 +51,6 @@ export function VerbPage({ verb, tense }: { verb: Verb; tense: Tense }): ReactNo
               />
             }
           />
-          <SoundHint />
         </>
         <>
           <Group>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { SoundHint } from "@/components/audio/SoundHint";
 import { Box } from "@/components/ui/Box";
 import { Button, ButtonRow } from "@/components/ui/Button";
 import { Group } from "@/components/ui/Group";
@@ -12,19 +13,19 @@ import { PERSON_LABELS } from "@/constants/conjugation";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
-import { cellsOf } from "@/course/verbs";
+import { cellsOf, glossOf } from "@/course/verbs";
 import { usePlaylist } from "@/hooks/usePlaylist";
 import type { Tense, Verb } from "@/types/content";
 
 export function VerbHeading({ verb }: { verb: Verb }): ReactNode {
-  const { strings } = usePreferences();
+  const { strings, language } = usePreferences();
   return (
     <Box>
       <Text role="heading" aria-level={2} size="hero" strong lang="es">
         {verb.infinitive}
       </Text>
       <Text tone="muted">
-        {verb.glossEn} · <Span italic>{strings.verbs.kinds[verb.kind]}</Span>
+        {glossOf(verb, language)} · <Span italic>{strings.verbs.kinds[verb.kind]}</Span>
       </Text>
     </Box>
   );
@@ -87,6 +88,7 @@ export function VerbTable({
         />
         {action}
       </ButtonRow>
+      <SoundHint />
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import { useNavigation } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { SoundHint } from "@/components/audio/SoundHint";
 import { Box, Card } from "@/components/ui/Box";
@@ -41,8 +42,10 @@ export function WordDetail({ word }: { word: Word }): ReactNode {
   const { strings } = usePreferences();
   const store = useStore();
   const card = useProgress("cards")[word.id];
-  // A card removed by a slip of the thumb comes back with its history.
+  // A card removed by a slip of the thumb comes back with its history, until the page is left.
   const [removed, setRemoved] = useState<Table<ReviewCard>>({});
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener("blur", () => setRemoved({})), [navigation]);
 
   function remove(): void {
     setRemoved({ ...removed, [word.id]: card });

@@ -203,7 +203,7 @@ export const ENGLISH = {
       pronoun: "another person",
       regularised: "this form is irregular",
       stemChange: "no stem change here",
-      spelling: "the spelling, c or z",
+      spelling: "mind the c and z",
       letters: "check the letters",
     },
     otherCell: (form: string, place: string, asked: string) =>
@@ -265,7 +265,7 @@ export const ENGLISH = {
     inRounds: "They come in rounds of 20, oldest first.",
     caughtUp: "All caught up",
     nextDue: (when: string) => `Your next card is due ${when}.`,
-    reviewEarly: (value: number) => `Review ${number(value)} due later today`,
+    reviewEarly: (value: number) => `Review ${count(value, "card")} due later today`,
     noCards: {
       title: "No cards yet",
       text: "Every word you study in a lesson becomes a card. You can also add any word from its page.",

@@ -86,7 +86,7 @@ export const SPANISH: Strings = {
     saving: "Guardando para usar sin conexión",
     ready: "Andén ya funciona sin conexión",
     failed:
-      "La copia sin conexión está incompleta. Seguirá la próxima vez que abras Andén con internet.",
+      "La copia sin conexión está incompleta. La descarga continuará la próxima vez que abras Andén con internet.",
   },
   storage: {
     writeFailed:
@@ -114,7 +114,7 @@ export const SPANISH: Strings = {
     noSound: "¿No se oye? Comprueba el volumen.",
   },
   listening: {
-    bands: { short: "Breves y claras", everyday: "A ritmo normal", full: "A toda velocidad" },
+    bands: { short: "Breves y claras", everyday: "A ritmo normal", full: "A velocidad real" },
     examMark: "Sello de examen",
     examRules:
       "Acierta todo en el primer intento del día, a 1× o más rápido y sin oír la grabación más de dos veces.",
@@ -350,8 +350,8 @@ export const SPANISH: Strings = {
     playAgain: "Jugar otra vez",
     resume: "Seguir",
     paused: { title: "En pausa", text: "El tablero queda oculto hasta que sigas." },
-    pauseKey: "Esc pone la pausa.",
-    score: "Marcador",
+    pauseKey: "Esc pausa el juego.",
+    score: "Puntuación",
     yourBest: "Tus mejores marcas",
     topTen: "Tus 10 mejores",
     notPlayed: "Aún sin jugar",
@@ -364,7 +364,7 @@ export const SPANISH: Strings = {
     mistakes: (value) => count(value, "fallo"),
     secondsLeft: (value) => `Tiempo: ${count(value, "segundo")}`,
     lives: (value) => count(value, "vida"),
-    hitTheWord: "Dispara a la palabra",
+    hitTheWord: "¿Qué palabra es?",
     tooSlow: "Se acabó el tiempo",
     hint: (cost) => `Pista −${cost}`,
     skip: "Saltar",
@@ -457,7 +457,7 @@ export const SPANISH: Strings = {
     resetDone: "Todo vuelve a estar a cero",
     about: "Acerca de",
     version: (version) => `Versión ${version}`,
-    name: "En el [andén] se espera el tren y se escuchan los avisos. De este se sale del A2 con destino al B1, sin necesidad de conexión.",
+    name: "En el [andén] se espera el tren y se escuchan los avisos. Este te lleva del A2 al B1, sin necesidad de conexión.",
     credits: {
       course: {
         title: "Curso",

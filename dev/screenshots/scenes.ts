@@ -201,6 +201,6 @@ export const SCENES: Scene[] = [
     name: "course-end",
     address: "/lesson/at_the_station",
     given: firstLessonAt(4, true),
-    reach: finishLesson,
+    reach: (page, strings) => finishLesson(page, strings).then(() => tap(page, strings.continue)),
   },
 ];

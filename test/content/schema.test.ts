@@ -86,6 +86,7 @@ const SCHEMAS: Record<string, v.GenericSchema> = {
     id,
     order: whole(1),
     infinitive: plain,
+    glossEs: plain,
     glossEn: plain,
     kind: v.picklist(["regular", "stemChanging", "irregular"]),
     forms: byTense(list(plain, 6)),

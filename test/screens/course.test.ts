@@ -159,6 +159,8 @@ describe("the lessons", () => {
     });
     await press("Continue");
     await passQuiz(last);
+    expect(heading(`Lesson ${last.order} complete`)).toBeOnTheScreen();
+    await press("Continue");
     expect(heading("End of the line")).toBeOnTheScreen();
     expect((await saved()).lessons[last.id].status).toBe("done");
     await press("Done");

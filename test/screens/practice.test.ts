@@ -40,6 +40,7 @@ describe("review", () => {
 
   test("the oldest card is spoken, and only its visible face can be read", async () => {
     await open("/review", { cards });
+    await wait();
     expect(device.speaker.audible).toEqual(["words/nature/arbol"]);
     expect(text("tree")).toBeNull();
     await press("Show answer");
@@ -100,12 +101,19 @@ describe("review", () => {
     expect(control("Start review")).toBeOnTheScreen();
   });
 
+  test("a card that falls due while the screen waits can be started", async () => {
+    await open("/review", { cards: { arbol: card({ dueAt: TODAY.getTime() + 30_000 }) } });
+    await wait(60_000);
+    await press("Start review");
+    expect(heading("el árbol")).toBeOnTheScreen();
+  });
+
   test("with none due it gives the next time, and offers today's early", async () => {
     const later = (days: number) => card({ dueAt: TODAY.getTime() + days * DAY });
     await open("/review", { cards: { arbol: later(0.25), tren: later(3) } });
     expect(heading("All caught up")).toBeOnTheScreen();
     expect(text("Your next card is due today at 16:00.")).toBeOnTheScreen();
-    await press("Review 1 due later today");
+    await press("Review 1 card due later today");
     expect(heading("el árbol")).toBeOnTheScreen();
   });
 });

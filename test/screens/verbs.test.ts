@@ -56,7 +56,28 @@ describe("a table", () => {
   });
 });
 
+test("a form missed in a table's round returns once, and stays missed", async () => {
+  await ask("hablé");
+  await checkForm("hable");
+  await press("Next");
+  const asked = [];
+  while (screen.queryByLabelText("Your answer")) {
+    asked.push(askedCell().form);
+    await checkForm(askedCell().form);
+    await press("Next");
+  }
+  expect(asked.filter((form) => form === "hablé")).toHaveLength(1);
+  await restart("/learn/verbs/hablar");
+  expect(control("yo, pretérito: missed")).toBeOnTheScreen();
+});
+
 describe("feedback", () => {
+  test("a form without an accent is not contrasted with itself", async () => {
+    await ask("hablo");
+    await checkForm("háblo");
+    expect(text("Almost: an extra accent")).toBeOnTheScreen();
+    expect(text("Hear both")).toBeNull();
+  });
   test.each([
     [" Yo HABLÉ ", "hablé", "Correct", /^hablé$/],
     ["hable", "hablé", "Almost: the accent is missing", /ends in a vowel.*Without it, hable is/],
@@ -71,7 +92,7 @@ describe("feedback", () => {
     ["soy", "estoy", "Incorrect: another verb", /soy belongs to ser, not to estar/],
     ["tení", "tuve", "Incorrect: this form is irregular", /tener as if it were regular/],
     ["duermimos", "dormimos", "Incorrect: no stem change here", /You typed duermimos/],
-    ["empezé", "empecé", "Incorrect: the spelling, c or z", /written c before e and i/],
+    ["empezé", "empecé", "Incorrect: mind the c and z", /written c before e and i/],
     ["ablé", "hablé", "Incorrect: check the letters", /^h$/],
   ])("%s for %s is %s", async (typed, form, verdict, explanation) => {
     const cell = await ask(form);
