@@ -10,11 +10,13 @@ const WORD_RECIPES: Recipe[] = [
   { voice: "doraSara", speed: 0.9, method: "stressed" },
   { voice: "alex", speed: 0.8, method: "stressed" },
   { voice: "santa", speed: 0.9, method: "stressed" },
+  { voice: "dora", speed: 1, method: "lifted" },
+  { voice: "dora", speed: 0.9, method: "cut" },
 ];
 
 /** A speaker keeps one voice through a dialogue, so a retake changes only the speed. */
 const DIALOGUE_VOICES: Record<Gender, Voice> = { female: "dora", male: "alex" };
-const DIALOGUE_SPEEDS = [0.9, 0.85, 0.95];
+const DIALOGUE_SPEEDS = [0.9, 0.85, 0.95, 1.05];
 
 const ANNOUNCERS: Record<Gender, Voice[]> = {
   female: ["dora", "doraSara", "doraSiwis"],

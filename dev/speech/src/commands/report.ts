@@ -44,6 +44,7 @@ for (const kind of KINDS) {
   entries.forEach(printAnnouncement);
   for (const { clip, verdict } of entries) {
     const { passed, ...reasons } = verdict;
-    if (!passed) console.log(`  failed ${clip.id} ${JSON.stringify({ text: clip.text, ...reasons })}`);
+    if (!passed)
+      console.log(`  failed ${clip.id} ${JSON.stringify({ text: clip.text, ...reasons })}`);
   }
 }

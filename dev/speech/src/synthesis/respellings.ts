@@ -5,6 +5,8 @@ const RESPELLINGS = new Map(
     email: "iméil",
     inyección: "in-yección",
     marketing: "márquetin",
+    // Read correctly, but at the start of a sentence Kokoro says it as maire.
+    mire: "miíre",
     online: "onláin",
     smartphone: "esmárfon",
     subrayar: "subrrayar",
