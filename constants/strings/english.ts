@@ -457,7 +457,7 @@ export const ENGLISH = {
       },
       voices: {
         title: "Voices",
-        text: "Synthetic, made with Kokoro-82M by hexgrad (Apache License 2.0).",
+        text: "Synthetic, made with Kokoro-82M by hexgrad (Apache License 2.0). They may say z as s, as Latin America does.",
       },
       design: {
         title: "Type and icons",

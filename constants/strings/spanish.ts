@@ -465,7 +465,7 @@ export const SPANISH: Strings = {
       },
       voices: {
         title: "Voces",
-        text: "Sintéticas, generadas con Kokoro-82M, de hexgrad (licencia Apache 2.0).",
+        text: "Sintéticas, generadas con Kokoro-82M, de hexgrad (licencia Apache 2.0). Pueden pronunciar la z como s, igual que en América.",
       },
       design: {
         title: "Tipografía e iconos",
