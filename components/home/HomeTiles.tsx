@@ -10,6 +10,7 @@ import { useDeck } from "@/hooks/useDeck";
 import { useProgress } from "@/hooks/useProgress";
 import { useSections } from "@/hooks/useSections";
 import { cellsAt } from "@/rules/mastery";
+import { QUIZ_LENGTH } from "@/rules/quizzes";
 
 const CARDS_A_MINUTE = 5;
 
@@ -24,7 +25,7 @@ export function HomeTiles(): ReactNode {
   const nothingDue = deck.length === 0 ? review.noCards.title : review.caughtUp;
 
   return (
-    <Grid columns={wide ? 4 : 2}>
+    <Grid columns={wide ? 3 : 2}>
       <PlaceTile
         place="review"
         title={review.dueCards(due.length)}
@@ -42,6 +43,9 @@ export function HomeTiles(): ReactNode {
       <PlaceTile place="vocabulary" detail={sections.vocabulary.detail} />
       <PlaceTile place="grammar" detail={sections.grammar.detail} />
       <PlaceTile place="dialogues" detail={sections.dialogues.detail} />
+      <PlaceTile place="verbs" detail={sections.verbs.detail} />
+      {/* Nine tiles fill three columns; two columns need a tenth. */}
+      {!wide && <PlaceTile place="quick" detail={strings.questionCount(QUIZ_LENGTH)} />}
     </Grid>
   );
 }
