@@ -22,7 +22,7 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
   const { language } = usePreferences();
   const { textScale, largeText } = useLayout();
   const list = useRef<LegendListRef>(null);
-  const previous = useRef(words);
+  const newest = useRef(words);
   const [firstIndex] = useState(selected ? words.indexOf(selected) : 0);
   const listed = useDeferredValue(words, words.slice(0, firstIndex + SCREENFUL));
 
@@ -32,11 +32,16 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
 
   // New results start from the best match.
   useEffect(() => {
-    if (previous.current === words) return;
-    previous.current = words;
+    if (newest.current === words) return;
+    newest.current = words;
     if (list.current?.getState().scroll)
       void list.current.scrollToOffset({ offset: 0, animated: false });
   }, [words]);
+
+  function openAt(index: number): void {
+    const word = newest.current.at(index);
+    if (word) onOpen(word);
+  }
 
   return (
     <NewestWords value={words}>
@@ -54,7 +59,7 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
             height={height}
             selected={item === selected}
             last={index === data.length - 1}
-            onOpen={onOpen}
+            onOpen={openAt}
           />
         )}
         estimatedItemSize={estimate}

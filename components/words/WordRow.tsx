@@ -28,12 +28,13 @@ export function rowHeight(language: Language, textScale: number): number {
 }
 
 /** Without a height the text wraps freely. */
-type LinesProps = { word: Word; index: number; selected: boolean; height?: number };
+type LinesProps = { index: number; selected: boolean; height?: number };
 
-function Lines({ word, index, selected, height }: LinesProps): ReactNode {
+function Lines({ index, selected, height }: LinesProps): ReactNode {
   const { language } = usePreferences();
   const { size, lines } = MEANINGS[language];
-  const shown = useContext(NewestWords).at(index) ?? word;
+  const shown = useContext(NewestWords).at(index);
+  if (!shown) return null;
   return (
     <>
       <Text
@@ -51,10 +52,10 @@ function Lines({ word, index, selected, height }: LinesProps): ReactNode {
   );
 }
 
-type Props = LinesProps & { last: boolean; onOpen: (word: Word) => void };
+type Props = LinesProps & { word: Word; last: boolean; onOpen: (index: number) => void };
 
-export function WordRow({ last, onOpen, ...lines }: Props): ReactNode {
-  const { word, selected, height } = lines;
+export function WordRow({ word, last, onOpen, ...lines }: Props): ReactNode {
+  const { index, selected, height } = lines;
   // The button is half of a row's cost, so a new list draws its text first.
   const settled = useDeferredValue(true, false);
   return (
@@ -68,7 +69,7 @@ export function WordRow({ last, onOpen, ...lines }: Props): ReactNode {
         grow
         accessibilityLanguage="es"
         aria-current={selected}
-        onPress={() => onOpen(word)}
+        onPress={() => onOpen(index)}
         style={styles.words}
       >
         <Lines {...lines} />

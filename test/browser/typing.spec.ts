@@ -26,11 +26,11 @@ test("an accent key writes at the cursor, or over a selection, and keeps the foc
 });
 
 test("a round needs no pointer, and a missed form returns once", async ({ page }) => {
-  await open(page, HABLE_ADDRESS);
+  await open(page, "/typing?verb=hablar");
   await press(page, "Enter");
   await expect(page.getByRole("alert")).toHaveText("Type the form first.");
-  await enterAnswer(page, "hablaba");
-  await expect(text(page, "Incorrect: another tense")).toBeVisible();
+  await enterAnswer(page, "comía");
+  await expect(text(page, "Incorrect: another verb")).toBeVisible();
   await press(page, "Enter");
   await typeRightForms(page, 9);
   await expect(text(page, "Second try")).toBeVisible();

@@ -115,8 +115,8 @@ describe("navigation", () => {
     device.speaker.load = () => {
       throw new Error("No speaker");
     };
-    await open("/");
-    await press("Continue");
+    await open("/role-play/cafe");
+    await press(/^Marta/);
     expect(heading("Something went wrong")).toBeOnTheScreen();
     jest.mocked(console.error).mockClear();
     await press("Go to Home");
