@@ -2,9 +2,20 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, which keeps the games and most content out of start-up.
+// What these files import runs as their exercise opens, so that its first answer does not wait.
+const ANSWER_PATH = [
+  "./components/quiz/ChoiceRound.tsx",
+  "./components/typing/AccentLesson.tsx",
+  "./components/typing/TypingFeedback.tsx",
+  "./components/typing/TypingRound.tsx",
+  "./hooks/useRecord.ts",
+  "./rules/activity.ts",
+];
+const blockList = Object.fromEntries(ANSWER_PATH.map((file) => [require.resolve(file), true]));
+
+// Any other module runs when it is first used, which keeps most of the app out of start-up.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 module.exports = config;

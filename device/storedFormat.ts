@@ -1,4 +1,16 @@
-import * as schema from "valibot";
+import {
+  boolean,
+  gtValue,
+  literal,
+  number,
+  object,
+  optional,
+  parseJson,
+  pipe,
+  safeParse,
+  string,
+  union,
+} from "valibot";
 
 import type { Changes } from "@/types/progress";
 
@@ -14,18 +26,14 @@ export function encodeRecord(record: StoredRecord): string {
 }
 
 export function decodeRecord(text: string): StoredRecord | "newer" | "damaged" {
-  const current = schema.object({
-    version: schema.literal(VERSION),
+  const current = object({
+    version: literal(VERSION),
     rows: rowsSchema,
-    reset: schema.optional(schema.boolean()),
+    reset: optional(boolean()),
   });
-  const newer = schema.object({ version: schema.pipe(schema.number(), schema.gtValue(VERSION)) });
-  const storedText = schema.pipe(
-    schema.string(),
-    schema.parseJson(),
-    schema.union([current, newer])
-  );
-  const result = schema.safeParse(storedText, text);
+  const newer = object({ version: pipe(number(), gtValue(VERSION)) });
+  const storedText = pipe(string(), parseJson(), union([current, newer]));
+  const result = safeParse(storedText, text);
   if (!result.success) return "damaged";
   return "rows" in result.output
     ? { rows: result.output.rows, reset: result.output.reset }
