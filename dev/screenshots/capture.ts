@@ -1,6 +1,8 @@
+import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
 import { chromium } from "@playwright/test";
+import { forEachAsync } from "es-toolkit/array";
 
 import { ENGLISH } from "@/constants/strings/english";
 import { SPANISH } from "@/constants/strings/spanish";
@@ -50,7 +52,7 @@ async function capture(): Promise<void> {
     args: [`--blink-settings=defaultFontSize=${fontSize}`],
   });
 
-  for (const setting of SETTINGS) {
+  async function captureAll(setting: (typeof SETTINGS)[number]): Promise<void> {
     const { size, theme, language, learner } = setting;
     const [width, height] = size.split("x").map(Number);
     const values =
@@ -82,6 +84,8 @@ async function capture(): Promise<void> {
     await context.close();
     console.log(folder);
   }
+
+  await forEachAsync(SETTINGS, captureAll, { concurrency: availableParallelism() });
   await browser.close();
   server.close();
 }
