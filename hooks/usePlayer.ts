@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import { useEffect, useEffectEvent, useState } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 

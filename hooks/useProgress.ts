@@ -1,22 +1,27 @@
 import { useNavigation } from "expo-router";
+import type { BottomTabNavigationProp } from "expo-router/js-tabs";
 import { useSyncExternalStore } from "react";
 
 import { useStore } from "@/contexts/ProgressContext";
 import type { Snapshot } from "@/device/ProgressStore";
 import type { Progress } from "@/types/progress";
 
+type Navigation = BottomTabNavigationProp<Record<string, undefined>>;
+
 /** A covered screen ignores changes and catches up when it returns, so an answer redraws one screen. */
 function useWhileFocused<Part>(select: (snapshot: Snapshot) => Part): Part {
   const store = useStore();
-  const navigation = useNavigation();
+  const navigation = useNavigation<Navigation>();
 
   function subscribe(notify: () => void): () => void {
-    const leaveStore = store.subscribe(() => navigation.isFocused() && notify());
-    const leaveFocus = navigation.addListener("focus", notify);
-    return () => {
-      leaveStore();
-      leaveFocus();
-    };
+    const subscriptions = [
+      store.subscribe(() => navigation.isFocused() && notify()),
+      navigation.addListener("focus", notify),
+      // A pressed tab is shown before it has the focus. Learn's screens are one level further down.
+      navigation.addListener("tabPress", notify),
+      navigation.getParent<Navigation | undefined>()?.addListener("tabPress", notify),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
   }
 
   return useSyncExternalStore(subscribe, () => select(store.getSnapshot()));

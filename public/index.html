@@ -23,6 +23,16 @@
         overflow: hidden;
         background: light-dark(#eae6db, #1c1917);
       }
+      /* The splash screen, which the app covers. */
+      body::before {
+        content: "é" / "";
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        font: 120px serif;
+        color: light-dark(#9a543e, #c47a5d);
+      }
       #root {
         display: flex;
       }
@@ -33,6 +43,8 @@
         height: 1px;
         overflow: hidden;
         clip-path: inset(50%);
+        contain: strict;
+        font-family: SourceSerif4-Regular;
       }
       :focus-visible {
         outline: 2px solid light-dark(#3b352b, #d6d3d1);
@@ -41,11 +53,29 @@
       main:focus-visible {
         outline: none;
       }
-      /* A covered screen is taken out of the layout, where a long list would find every row to be of
-         no height and try to draw them all. */
-      [aria-hidden="true"][style*="display: none"]:has([data-measured]) {
+      /* The router takes a covered screen out of the layout. Kept in, it comes back sooner, and a
+         long list on it does not find every row to be of no height and try to draw them all. */
+      #root [aria-hidden="true"][style*="display: none"] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+        z-index: -1;
+      }
+      #root [data-pressable] {
+        /* Each stacking context is one more layer to paint. */
+        z-index: auto;
+        touch-action: manipulation;
+      }
+      [data-pressable="true"] {
+        cursor: pointer;
+      }
+      [data-pressable="true"]:active {
+        opacity: 0.6;
+      }
+      [data-layer] {
+        contain: strict;
+      }
+      [data-layer="hidden"] {
+        content-visibility: hidden;
       }
       @media (prefers-reduced-motion: no-preference) {
         [data-appear="fade"] {
@@ -71,5 +101,13 @@
     <noscript>Andén needs JavaScript. Andén necesita JavaScript.</noscript>
     <div id="root"></div>
     <div id="announcements" role="log" aria-live="polite"></div>
+    <script>
+      // The first screen needs each of these, and the browser is slow to set them up. It may as well
+      // do so while the app is still on its way.
+      "a".localeCompare("b");
+      (1).toLocaleString("en-GB");
+      new Date().getHours();
+      localStorage.key(0);
+    </script>
   </body>
 </html>

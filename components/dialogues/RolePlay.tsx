@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { type ReactNode, useState } from "react";
 
 import { Group, Section } from "@/components/ui/Group";

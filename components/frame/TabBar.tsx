@@ -10,6 +10,7 @@ import { GAP, RADIUS } from "@/constants/layout";
 import { TABS } from "@/constants/places";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { usePressedTab } from "@/contexts/PressedTabContext";
 
 import { Wordmark } from "./Wordmark";
 
@@ -18,21 +19,23 @@ export const CAPSULE_CLEARANCE = 72;
 type TabProps = {
   index: number;
   routeKey: string;
-  selected: boolean;
+  current: boolean;
   navigation: BottomTabBarProps["navigation"];
 };
 
-function Tab({ index, routeKey, selected, navigation }: TabProps): ReactNode {
+function Tab({ index, routeKey, current, navigation }: TabProps): ReactNode {
   const { strings } = usePreferences();
   const { rail, narrow, largeText } = useLayout();
   const { route, title, icon, selectedIcon } = TABS[index];
+  const { pressed, press } = usePressedTab();
+  const selected = pressed ? pressed === route : current;
   const tone = selected ? "accent" : "muted";
   const selectedFill = rail ? "card" : "page";
 
   function open(): void {
     // A stack hears this and returns to its first screen when its own tab is pressed again.
     navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
-    if (!selected) navigation.navigate(route);
+    if (!selected) press(route, () => navigation.navigate(route));
   }
 
   return (
@@ -68,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       key={key}
       index={index}
       routeKey={key}
-      selected={state.index === index}
+      current={state.index === index}
       navigation={navigation}
     />
   ));

@@ -1,28 +1,29 @@
 import { useIsFocused } from "expo-router";
 import { Tabs as RouterTabs } from "expo-router/js-tabs";
-import { type ReactNode, startTransition, useEffect, useState } from "react";
+import { type ReactNode, startTransition, useState } from "react";
+import { StyleSheet } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Layer } from "@/components/ui/Layer";
 import { TABS } from "@/constants/places";
 import { useLayout } from "@/contexts/LayoutContext";
+import { PressedTabProvider, usePressedTab } from "@/contexts/PressedTabContext";
+import { useAfterRest } from "@/hooks/useAfterRest";
 
 import { CAPSULE_CLEARANCE, TabBar } from "./TabBar";
 
-/** How long the first screen has the processor to itself. */
-const HEAD_START_MILLISECONDS = 400;
-
-function TabScene({ children }: { children: ReactNode }): ReactNode {
+function TabScene({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const { rail } = useLayout();
+  const { pressed } = usePressedTab();
+  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   // Screens keep clear of the floating capsule as they would of a home bar.
   const clear = rail ? insets : { ...insets, bottom: insets.bottom + CAPSULE_CLEARANCE };
-  // The navigator only stacks a tab behind the others, where the Tab key would still reach it.
-  const contentVisibility = useIsFocused() ? "visible" : "hidden";
 
   return (
-    <div style={{ display: "flex", flex: 1, contain: "strict", contentVisibility }}>
+    <Layer shown={pressed ? pressed === route : focused}>
       <SafeAreaInsetsContext value={clear}>{children}</SafeAreaInsetsContext>
-    </div>
+    </Layer>
   );
 }
 
@@ -30,22 +31,29 @@ export function Tabs(): ReactNode {
   const { rail } = useLayout();
   const [lazy, setLazy] = useState(true);
 
-  // The other tabs are then drawn in the background, to be ready as a phone's native tabs are.
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setLazy(false)), HEAD_START_MILLISECONDS);
-    return () => clearTimeout(timer);
-  }, []);
+  // The other tabs are drawn in the background, to be ready as a phone's native tabs are.
+  useAfterRest(() => startTransition(() => setLazy(false)));
 
   return (
-    <RouterTabs
-      backBehavior="fullHistory"
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ lazy, headerShown: false, tabBarPosition: rail ? "left" : "bottom" }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-    >
-      {TABS.map(({ route }) => (
-        <RouterTabs.Screen key={route} name={route} />
-      ))}
-    </RouterTabs>
+    <PressedTabProvider>
+      <RouterTabs
+        backBehavior="fullHistory"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{
+          lazy,
+          headerShown: false,
+          sceneStyle: styles.scene,
+          tabBarPosition: rail ? "left" : "bottom",
+        }}
+        screenLayout={({ route, children }) => <TabScene route={route.name}>{children}</TabScene>}
+      >
+        {TABS.map(({ route }) => (
+          <RouterTabs.Screen key={route} name={route} />
+        ))}
+      </RouterTabs>
+    </PressedTabProvider>
   );
 }
+
+// A pressed tab shows through the one that the router still has in front.
+const styles = StyleSheet.create({ scene: { backgroundColor: "transparent" } });

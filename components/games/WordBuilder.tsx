@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit/math";
+import { sumBy } from "es-toolkit/math/sumBy";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 

@@ -1,4 +1,4 @@
-import { zip } from "es-toolkit/array";
+import { zip } from "es-toolkit/array/zip";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withDelay, withTiming } from "react-native-reanimated";

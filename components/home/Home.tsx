@@ -1,9 +1,10 @@
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 
 import { LessonCard } from "@/components/lessons/LessonCard";
 import { LevelBar } from "@/components/progress/LevelBar";
 import { Box } from "@/components/ui/Box";
 import { Panes } from "@/components/ui/Grid";
+import { Later } from "@/components/ui/Later";
 import { Pill } from "@/components/ui/Pill";
 import { Screen } from "@/components/ui/Screen";
 import { Span, Text } from "@/components/ui/Text";
@@ -27,8 +28,6 @@ export function Home(): ReactNode {
   const { progress } = strings;
   const stats = useProgress("stats");
   const now = useNow();
-  // The tiles count through most of the course, so they follow a frame behind Continue.
-  const settled = useDeferredValue(true, false);
   const { level, rank, fraction, nextAt } = standingOf(stats.totalPoints);
   const streak = strings.days(visibleStreak(stats, now));
 
@@ -63,7 +62,9 @@ export function Home(): ReactNode {
         <WordOfTheDay />
       </Panes>
       <OfflineDownload />
-      {settled && <HomeTiles />}
+      <Later>
+        <HomeTiles />
+      </Later>
     </Screen>
   );
 }

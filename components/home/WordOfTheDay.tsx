@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { PlayButton } from "@/components/audio/PlayButton";
 import { Box, Card } from "@/components/ui/Box";
+import { Later } from "@/components/ui/Later";
 import { Sentence } from "@/components/ui/Marked";
 import { Label, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -55,9 +56,11 @@ export function WordOfTheDay(): ReactNode {
   return (
     <Card gap={0} style={styles.card}>
       <Label>{strings.words.ofTheDay}</Label>
-      <VocabularyProvider>
-        <Entry day={day} />
-      </VocabularyProvider>
+      <Later>
+        <VocabularyProvider>
+          <Entry day={day} />
+        </VocabularyProvider>
+      </Later>
     </Card>
   );
 }

@@ -1,15 +1,14 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { type ReactNode, useRef } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Group } from "@/components/ui/Group";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { GUTTER } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { LESSONS, UNITS } from "@/course/lessons";
+import { useClearance } from "@/hooks/useClearance";
 import { useProgress } from "@/hooks/useProgress";
 import { countDone, pendingLesson } from "@/rules/lessons";
 
@@ -21,7 +20,7 @@ const ROW_HEIGHT = 72;
 export function LessonList(): ReactNode {
   const { strings, titleOf } = usePreferences();
   const { wide } = useLayout();
-  const { bottom } = useSafeAreaInsets();
+  const clearance = useClearance();
   const list = useRef<LegendListRef>(null);
   const records = useProgress("lessons");
   const current = pendingLesson(LESSONS, records);
@@ -69,7 +68,7 @@ export function LessonList(): ReactNode {
         initialScrollIndex={current ? Math.max(0, LESSONS.indexOf(current) - 1) : 0}
         recycleItems
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingBottom: bottom + GUTTER }}
+        contentContainerStyle={{ paddingBottom: clearance }}
       />
     </Screen>
   );

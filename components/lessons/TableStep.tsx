@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import type { ReactNode } from "react";
 
 import { ActionCard } from "@/components/ui/ActionCard";

@@ -129,13 +129,12 @@ export function ListeningQuestions({
         {order.map((option, place) => (
           <Option
             key={option}
-            role="radio"
-            aria-checked={answers[question.id] === option}
+            radio
             text={question.options[option]}
             lang="es"
-            shortcut={place + 1}
+            index={place}
             state={answers[question.id] === option ? "chosen" : "plain"}
-            onPress={() => control.choose(question.id, option)}
+            onChoose={() => control.choose(question.id, option)}
           />
         ))}
       </Box>

@@ -1,4 +1,5 @@
-import { clamp, sumBy } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { type ReactNode, useState } from "react";
 import Svg, { Rect } from "react-native-svg";
 

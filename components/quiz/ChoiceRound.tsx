@@ -33,23 +33,22 @@ type Props = {
 export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: Props): ReactNode {
   const { strings } = usePreferences();
   const { short, sideways } = useLayout();
-  const turns = useTurns<{ option?: number; correct: boolean }>(
+  const { position, answers, answer, next } = useTurns<{ option?: number; correct: boolean }>(
     earlier.map((correct) => ({ correct }))
   );
-  const { position, answers } = turns;
   const item = items.at(position);
   const reply = answers.at(position);
 
-  useKeys((key) => key === "Enter" && reply && turns.next);
+  useKeys((key) => key === "Enter" && reply && next);
 
   if (!item) return summary(answers.map(({ correct }) => correct));
 
   const choose = (option: number): void => {
     const correct = option === item.answerIndex;
-    const soFar = turns.answer({ option, correct });
+    const soFar = answer({ option, correct });
     if (!soFar) return;
     haptic(correct ? "correct" : "incorrect");
-    onAnswer(soFar.map((answer) => answer.correct));
+    onAnswer(soFar.map((given) => given.correct));
   };
 
   const kind = reply?.correct ? "correct" : "incorrect";
@@ -84,7 +83,7 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
       companion={sideways && question}
       footer={
         <ActionCard feedback={feedback}>
-          <Button label={strings.next} disabled={!reply} onPress={turns.next} />
+          <Button label={strings.next} disabled={!reply} onPress={next} />
         </ActionCard>
       }
     >

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 
 import { Box } from "@/components/ui/Box";
 import { Option, optionState } from "@/components/ui/Option";
@@ -16,18 +16,19 @@ export function OptionList({
   onChoose,
 }: Props): ReactNode {
   useKeys((key) => Number(key) - 1 in options && (() => onChoose(Number(key) - 1)));
+  // The round ignores a second answer anyway, so the feedback need not wait for this.
+  const closed = useDeferredValue(Boolean(reply)) && Boolean(reply);
   return (
     <Box gap={8}>
       {options.map((text, index) => (
         <Option
           key={index}
+          index={index}
           text={text}
           lang={lang}
-          shortcut={index + 1}
           state={optionState(index, answerIndex, reply)}
-          disabled={Boolean(reply)}
-          keepsFocus
-          onPress={() => onChoose(index)}
+          disabled={closed}
+          onChoose={onChoose}
         />
       ))}
     </Box>

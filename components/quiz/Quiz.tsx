@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 
 import { PlayButton } from "@/components/audio/PlayButton";
 import { Box } from "@/components/ui/Box";
+import { Later } from "@/components/ui/Later";
 import { Example, Sentence } from "@/components/ui/Marked";
 import { ScoreCard } from "@/components/ui/ScoreCard";
 import { Summary } from "@/components/ui/Summary";
 import { Text } from "@/components/ui/Text";
 import { Headword } from "@/components/words/WordEntry";
 import { WordGroup } from "@/components/words/WordGroup";
+import { TOUCH_TARGET } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import { useRecord } from "@/hooks/useRecord";
@@ -55,7 +57,9 @@ function WordFeedback({ word }: { word: Word }): ReactNode {
           </Text>
           <Text size="small">{meaningOf(word, language)}</Text>
         </Box>
-        <PlayButton clip={clipOf.word(word)} text={word.headword} autoplay />
+        <Later width={TOUCH_TARGET} height={TOUCH_TARGET}>
+          <PlayButton clip={clipOf.word(word)} text={word.headword} autoplay />
+        </Later>
       </Box>
       <Example example={word.examples[0]} />
     </>

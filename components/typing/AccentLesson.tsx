@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 
 import { Box } from "@/components/ui/Box";
+import { Later } from "@/components/ui/Later";
 import { Explanation } from "@/components/ui/Marked";
 import { Chip, Pill } from "@/components/ui/Pill";
+import { TOUCH_TARGET } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import { CELLS, LOOKALIKES } from "@/course/verbs";
@@ -97,7 +99,11 @@ export function AccentLesson({ cell, verdict }: { cell: Cell; verdict: Almost })
         ))}
       </Box>
       <Explanation centred>{sentences.filter(Boolean).join(" ")}</Explanation>
-      {twin && <Contrast pair={[{ spelling: cell.form, clip: clipOf.cell(cell) }, twin]} />}
+      {twin && (
+        <Later height={TOUCH_TARGET}>
+          <Contrast pair={[{ spelling: cell.form, clip: clipOf.cell(cell) }, twin]} />
+        </Later>
+      )}
     </>
   );
 }

@@ -4,9 +4,11 @@ import { StyleSheet } from "react-native";
 import { PlayButtons } from "@/components/audio/PlayButton";
 import { Appear } from "@/components/ui/Appear";
 import { Box } from "@/components/ui/Box";
+import { Later } from "@/components/ui/Later";
 import { Explanation } from "@/components/ui/Marked";
 import { Span, Text } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
+import { TOUCH_TARGET } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
@@ -36,9 +38,11 @@ export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict
   const { short } = useLayout();
   const { form } = cell;
   const replay = (
-    <Box row gap={6}>
-      <PlayButtons clip={clipOf.cell(cell)} text={form} autoplay />
-    </Box>
+    <Later width={2 * TOUCH_TARGET + 6} height={TOUCH_TARGET}>
+      <Box row gap={6}>
+        <PlayButtons clip={clipOf.cell(cell)} text={form} autoplay />
+      </Box>
+    </Later>
   );
 
   if (verdict.kind === "correct") {

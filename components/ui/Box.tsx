@@ -6,6 +6,7 @@ import type { Colour } from "@/constants/palette";
 import { usePreferences } from "@/contexts/PreferencesContext";
 
 import { joinStyles } from "./joinStyles";
+import { gapOf, paintsOf } from "./sheetStyles";
 
 export type Arrangement = {
   /** Children side by side, centred on each other. */
@@ -34,15 +35,15 @@ export function useArranged<Props extends Arrangement>({
   style,
   ...props
 }: Props): Omit<Props, keyof Arrangement> & { style: StyleProp<ViewStyle> } {
-  const { colours } = usePreferences();
+  const { fills, outlines } = paintsOf(usePreferences().colours);
   return {
     ...props,
     style: [
       joinStyles(styles, { row: row || spread || wrap, spread, wrap, centred, grow }),
-      gap !== undefined && { gap },
-      fill && { backgroundColor: colours[fill] },
+      gap !== undefined && gapOf(gap),
+      fill && fills[fill],
       style,
-      outline && { borderColor: colours[outline] },
+      outline && outlines[outline],
     ],
   };
 }

@@ -13,7 +13,7 @@ export function Icon({ name, size = 24, tone = "accent" }: IconProps): ReactNode
       viewBox="0 0 24 24"
       width={size}
       height={size}
-      style={{ color: colours[tone], flexShrink: 0, position: "relative" }}
+      style={{ color: colours[tone], flexShrink: 0 }}
       aria-hidden
       dangerouslySetInnerHTML={{ __html: ICONS[name].body }}
     />

@@ -10,7 +10,7 @@ import { Icon } from "./Icon";
 import { joinStyles } from "./joinStyles";
 import { StatusMark } from "./Row";
 import { Text } from "./Text";
-import { Touchable, type TouchableProps } from "./Touchable";
+import { Touchable } from "./Touchable";
 
 export const OPTION_LOOKS = {
   plain: { fill: "card", outline: "card" },
@@ -50,14 +50,18 @@ export function OptionMark({ state }: { state: OptionState }): ReactNode {
   return <StatusMark icon={state} tone={state} label={strings.verdicts[state]} />;
 }
 
-type Props = TouchableProps & {
+type Props = {
+  index: number;
   text: string;
   lang: Language;
   state: OptionState;
-  shortcut: number;
+  /** A radio can be changed until it is submitted. Any other option answers at once. */
+  radio?: boolean;
+  disabled?: boolean;
+  onChoose: (index: number) => void;
 };
 
-export function Option({ text, lang, state, shortcut, ...props }: Props): ReactNode {
+export function Option({ index, text, lang, state, radio, disabled, onChoose }: Props): ReactNode {
   const { short } = useLayout();
   return (
     <Touchable
@@ -66,9 +70,11 @@ export function Option({ text, lang, state, shortcut, ...props }: Props): ReactN
       accessibilityLanguage={lang}
       style={joinStyles(styles, "option", { tight: short })}
       {...OPTION_LOOKS[state]}
-      {...props}
+      {...(radio ? { role: "radio", "aria-checked": state === "chosen" } : { keepsFocus: true })}
+      disabled={disabled}
+      onPress={() => onChoose(index)}
     >
-      <KeyHint>{shortcut}</KeyHint>
+      <KeyHint>{index + 1}</KeyHint>
       <Text lang={lang} size={short ? "small" : "body"} style={styles.text}>
         {text}
       </Text>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GAP, GUTTER, MAXIMUM_WIDTH } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
+import { useClearance } from "@/hooks/useClearance";
 import { useScreenFocus } from "@/hooks/useScreenFocus";
 
 import { Box } from "./Box";
@@ -53,9 +54,10 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { wide, short, largeText } = useLayout();
+  const clearance = useClearance();
   const focusable = useScreenFocus();
   const measure = joinStyles(styles, "measure", column ? "column" : "page");
-  const scrolled = [styles.content, { paddingBottom: footer ? 4 : bottom + GUTTER }];
+  const scrolled = [styles.content, { paddingBottom: footer ? 4 : clearance }];
   const frame = {
     paddingTop: top + (short ? 0 : 12),
     paddingLeft: left,
@@ -64,7 +66,7 @@ export function Screen({
   };
 
   const content = fixed ? (
-    <Box grow dataSet={{ measured: "" }} style={measure}>
+    <Box grow style={measure}>
       {children}
     </Box>
   ) : (

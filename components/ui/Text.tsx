@@ -13,6 +13,7 @@ import { BROWSER_TEXT_SCALE } from "@/device/display";
 import type { Language } from "@/types/content";
 
 import { joinStyles } from "./joinStyles";
+import { paintsOf } from "./sheetStyles";
 
 export type SpanProps = NativeProps & {
   tone?: Colour;
@@ -36,29 +37,22 @@ export function typeStyle(size: TextSize): TextStyle {
   return { fontFamily: FONTS.regular, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
-/** A run inside a Text. It inherits whatever it does not set. */
-export function Span({
-  tone,
-  strong,
-  italic,
-  struck,
-  lang,
-  style,
-  ...props
-}: SpanProps): ReactNode {
+function useLettering({ tone, strong, italic, struck, style, ...props }: SpanProps): NativeProps {
   const { colours, language } = usePreferences();
-  return (
-    <NativeText
-      lang={lang}
-      accessibilityLanguage={lang ?? language}
-      style={[
-        style,
-        joinStyles(styles, { italic, strong, struck }),
-        tone && { color: colours[tone] },
-      ]}
-      {...props}
-    />
-  );
+  return {
+    accessibilityLanguage: props.lang ?? language,
+    style: [
+      style,
+      joinStyles(styles, { italic, strong, struck }),
+      tone && paintsOf(colours).tones[tone],
+    ],
+    ...props,
+  };
+}
+
+/** A run inside a Text. It inherits whatever it does not set. */
+export function Span(props: SpanProps): ReactNode {
+  return <NativeText {...useLettering(props)} />;
 }
 
 export function Text({
@@ -68,12 +62,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const block = [joinStyles(styles, size, "block", { centred }), style];
   return (
-    <Span
-      tone={tone}
+    <NativeText
       maxFontSizeMultiplier={growthLimit(size)}
-      style={[joinStyles(styles, size, "shrinking", { centred }), style]}
-      {...props}
+      {...useLettering({ ...props, tone, style: block })}
     />
   );
 }
@@ -92,7 +85,8 @@ const styles = StyleSheet.create({
   display: typeStyle("display"),
   hero: typeStyle("hero"),
   score: typeStyle("score"),
-  shrinking: { flexShrink: 1 },
+  // A browser gives every positioned element a layer of its own to paint.
+  block: { flexShrink: 1, position: "static" },
   strong: { fontFamily: FONTS.semibold },
   italic: { fontFamily: FONTS.italic },
   struck: { textDecorationLine: "line-through" },

@@ -17,7 +17,6 @@ export type TouchableProps = BoxProps & {
 export function Touchable({
   role = "button",
   onPress,
-  keepsFocus,
   accessibilityLanguage,
   ...props
 }: TouchableProps): ReactNode {
@@ -29,13 +28,6 @@ export function Touchable({
       // iOS reads a control as one piece, in the control's own language.
       accessibilityLanguage={accessibilityLanguage ?? language}
       onPress={() => onPress()}
-      onMouseDown={(event) => keepsFocus && event.preventDefault()}
-      // The browser presses buttons with Space, but leaves radios and tabs to the app.
-      onKeyDown={(event) => {
-        if (role === "button" || event.key !== " " || props.disabled) return;
-        event.preventDefault();
-        onPress();
-      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...others}
     />

@@ -1,4 +1,4 @@
-import { xor } from "es-toolkit/array";
+import { xor } from "es-toolkit/array/xor";
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 

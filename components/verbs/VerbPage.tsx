@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 

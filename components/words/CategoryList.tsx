@@ -1,14 +1,16 @@
-import { useRouter } from "expo-router";
+import { useIsFocused, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { SplitGroup } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
+import { ScrollingPane } from "@/components/ui/ScrollingPane";
 import { CATEGORY_EMBLEMS } from "@/constants/emblems";
 import type { IconName } from "@/constants/icons";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { CATEGORIES, categoryName } from "@/course/categories";
+import { useAfterRest } from "@/hooks/useAfterRest";
 import { useProgress } from "@/hooks/useProgress";
 import { isMastered } from "@/rules/scheduling";
 import type { Word } from "@/types/content";
@@ -18,6 +20,9 @@ export function CategoryList(): ReactNode {
   const vocabulary = useVocabulary();
   const router = useRouter();
   const cards = useProgress("cards");
+
+  // Whichever category is chosen takes over this screen, with its rows already made.
+  useAfterRest(() => router.prefetch("/learn/vocabulary/all"), useIsFocused());
 
   function row(id: string, title: string, emblem: IconName, words: Word[]): ReactNode {
     const held = words.flatMap((word) => cards[word.id] ?? []);
@@ -50,5 +55,9 @@ export function CategoryList(): ReactNode {
     ),
   ];
 
-  return <SplitGroup>{rows}</SplitGroup>;
+  return (
+    <ScrollingPane>
+      <SplitGroup>{rows}</SplitGroup>
+    </ScrollingPane>
+  );
 }

@@ -4,58 +4,78 @@ import { StyleSheet } from "react-native";
 import { Box } from "@/components/ui/Box";
 import { IconButton } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
+import { Later } from "@/components/ui/Later";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { GAP } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useVocabulary } from "@/contexts/VocabularyContext";
-import { LONGEST_QUERY, prepareSearch } from "@/course/search";
+import { useSearch } from "@/contexts/SearchContext";
+import { LONGEST_QUERY } from "@/course/search";
 
-export function SearchField({
-  query,
-  onChange,
-}: {
-  query: string;
-  onChange: (query: string) => void;
-}): ReactNode {
+type Props = { onFocus: () => void };
+
+function Query({ onFocus }: Props): ReactNode {
   const { strings } = usePreferences();
   const { largeText } = useLayout();
-  const { words } = useVocabulary();
+  const { query, setQuery } = useSearch();
+  return (
+    <TextField
+      role="searchbox"
+      aria-label={strings.words.search}
+      placeholder={strings.words.searchHint}
+      size={largeText ? "caption" : "title"}
+      value={query}
+      maxLength={LONGEST_QUERY}
+      enterKeyHint="search"
+      onFocus={onFocus}
+      onChangeText={setQuery}
+      style={styles.field}
+    />
+  );
+}
+
+function ClearButton(): ReactNode {
+  const { strings } = usePreferences();
+  const { query, setQuery } = useSearch();
+  return (
+    query !== "" && (
+      <Later>
+        <IconButton
+          icon="close"
+          label={strings.words.clearSearch}
+          tone="muted"
+          keepsFocus
+          onPress={() => setQuery("")}
+          style={styles.clear}
+        />
+      </Later>
+    )
+  );
+}
+
+function LimitNote(): ReactNode {
+  const { strings } = usePreferences();
+  return (
+    useSearch().query.length >= LONGEST_QUERY && (
+      <Text role="alert" size="caption" tone="muted">
+        {strings.tooLong(LONGEST_QUERY)}
+      </Text>
+    )
+  );
+}
+
+export function SearchField({ onFocus }: Props): ReactNode {
   return (
     <Box gap={4} style={styles.frame}>
       <Box style={styles.centring}>
-        <TextField
-          role="searchbox"
-          aria-label={strings.words.search}
-          placeholder={strings.words.searchHint}
-          size={largeText ? "caption" : "title"}
-          value={query}
-          maxLength={LONGEST_QUERY}
-          enterKeyHint="search"
-          onFocus={() => prepareSearch(words)}
-          onChangeText={onChange}
-          style={styles.field}
-        />
+        <Query onFocus={onFocus} />
         <Box style={styles.lens}>
           <Icon name="search" tone="muted" />
         </Box>
-        {query !== "" && (
-          <IconButton
-            icon="close"
-            label={strings.words.clearSearch}
-            tone="muted"
-            keepsFocus
-            onPress={() => onChange("")}
-            style={styles.clear}
-          />
-        )}
+        <ClearButton />
       </Box>
-      {query.length >= LONGEST_QUERY && (
-        <Text role="alert" size="caption" tone="muted">
-          {strings.tooLong(LONGEST_QUERY)}
-        </Text>
-      )}
+      <LimitNote />
     </Box>
   );
 }

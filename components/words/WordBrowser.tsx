@@ -1,89 +1,67 @@
-import { useRouter } from "expo-router";
-import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type ReactNode, startTransition, useState } from "react";
 
 import { Box } from "@/components/ui/Box";
-import { Message } from "@/components/ui/Message";
-import { Screen } from "@/components/ui/Screen";
-import { GAP, GUTTER } from "@/constants/layout";
-import { useLayout } from "@/contexts/LayoutContext";
+import { Layer } from "@/components/ui/Layer";
+import { Screen, type ScreenProps } from "@/components/ui/Screen";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { SearchProvider, useSearch, useSettledWords } from "@/contexts/SearchContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { categoryName } from "@/course/categories";
-import { searchWords } from "@/course/search";
-import { fold } from "@/rules/text";
+import { prepareSearch } from "@/course/search";
 import type { Category, Word } from "@/types/content";
 
 import { CategoryList } from "./CategoryList";
 import { SearchField } from "./SearchField";
-import { WordDetail } from "./WordDetail";
-import { WordList } from "./WordList";
+import { WordResults } from "./WordResults";
 
-type Props = {
-  /** What is listed while the search field is empty. A search always covers every word. */
-  scope: Category | "all" | "categories";
-  opened?: Word;
-};
+function CountedScreen(props: ScreenProps): ReactNode {
+  const { strings } = usePreferences();
+  return <Screen aside={strings.words.count(useSettledWords().length)} {...props} />;
+}
 
-export function WordBrowser({ scope, opened }: Props): ReactNode {
-  const { strings, language } = usePreferences();
-  const vocabulary = useVocabulary();
-  const router = useRouter();
-  const { wide } = useLayout();
-  const clearance = useSafeAreaInsets().bottom + GUTTER;
-  const [query, setQuery] = useState("");
-  const [picked, setPicked] = useState(opened);
-
-  const searching = fold(query) !== "";
-  const words =
-    searching || typeof scope === "string"
-      ? searchWords(vocabulary.words, query)
-      : vocabulary.byCategory[scope.id];
-  const shown = picked && words.includes(picked) ? picked : words[0];
-  const titles = { all: strings.words.all, categories: strings.places.vocabulary };
-  const open = wide ? setPicked : ({ id }: Word) => router.navigate(`/learn/vocabulary/word/${id}`);
-
-  const scrolling = (content: ReactNode): ReactNode => (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: GAP, paddingBottom: clearance }}
-    >
-      {content}
-    </ScrollView>
-  );
-
-  function body(): ReactNode {
-    if (scope === "categories" && !searching) return scrolling(<CategoryList />);
-    if (words.length === 0)
-      return scrolling(<Message icon="searchOff" {...strings.words.noMatch} />);
-    return (
-      <Box grow gap={GUTTER} style={styles.panes}>
-        <Box grow>
-          <WordList
-            words={words}
-            selected={wide ? shown : undefined}
-            clearance={clearance}
-            onOpen={open}
-          />
-        </Box>
-        {wide && <Box grow>{scrolling(<WordDetail word={shown} />)}</Box>}
-      </Box>
-    );
-  }
-
+/** The list of results is drawn out of sight as soon as a search is `expected`. */
+function CategoriesOrResults({ expected }: { expected: boolean }): ReactNode {
+  const { searching } = useSearch();
   return (
-    <Screen
-      title={typeof scope === "string" ? titles[scope] : categoryName(scope, language)}
-      backTo={scope === "categories" ? "/learn" : "/learn/vocabulary"}
-      aside={strings.words.count(words.length)}
-      fixed
-    >
-      <SearchField query={query} onChange={setQuery} />
-      {body()}
-    </Screen>
+    <>
+      <Layer shown={!searching}>
+        <CategoryList />
+      </Layer>
+      <Layer shown={searching}>{(expected || searching) && <WordResults />}</Layer>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ panes: { flexDirection: "row" } });
+type Props = { scope: Category | "all" | "categories"; opened?: Word };
+
+export function WordBrowser({ scope, opened }: Props): ReactNode {
+  const { strings, language } = usePreferences();
+  const { words, byCategory } = useVocabulary();
+  const [expected, setExpected] = useState(false);
+  const titles = { all: strings.words.all, categories: strings.places.vocabulary };
+
+  function expectSearch(): void {
+    prepareSearch(words);
+    startTransition(() => setExpected(true));
+  }
+
+  return (
+    <SearchProvider listed={typeof scope === "string" ? words : byCategory[scope.id]}>
+      <CountedScreen
+        title={typeof scope === "string" ? titles[scope] : categoryName(scope, language)}
+        backTo={scope === "categories" ? "/learn" : "/learn/vocabulary"}
+
+        fixed
+      >
+        <SearchField onFocus={expectSearch} />
+        <Box grow>
+          {scope === "categories" ? (
+            <CategoriesOrResults expected={expected} />
+          ) : (
+            <WordResults opened={opened} />
+          )}
+        </Box>
+      </CountedScreen>
+    </SearchProvider>
+  );
+}

@@ -5,9 +5,10 @@ import { StyleSheet } from "react-native";
 import { RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { useClearance } from "@/hooks/useClearance";
 import type { Word } from "@/types/content";
 
-import { NewestWords, rowHeight, WordRow } from "./WordRow";
+import { rowHeight, WordRow } from "./WordRow";
 
 /** More rows than any screen shows at once. */
 const SCREENFUL = 30;
@@ -16,15 +17,16 @@ const PHONE_KEYBOARD = {
   keyboardShouldPersistTaps: "handled",
 } as const;
 
-type Props = { words: Word[]; selected?: Word; clearance: number; onOpen: (word: Word) => void };
+type Props = { words: Word[]; selected?: Word; onOpen: (word: Word) => void };
 
-export function WordList({ words, selected, clearance, onOpen }: Props): ReactNode {
+export function WordList({ words, selected, onOpen }: Props): ReactNode {
   const { language } = usePreferences();
   const { textScale, largeText } = useLayout();
+  const clearance = useClearance();
   const list = useRef<LegendListRef>(null);
-  const newest = useRef(words);
+  const previous = useRef(words);
   const [firstIndex] = useState(selected ? words.indexOf(selected) : 0);
-  const listed = useDeferredValue(words, words.slice(0, firstIndex + SCREENFUL));
+  const whole = useDeferredValue(true, false);
 
   // Rows are all of one height, unless large text has to wrap.
   const estimate = rowHeight(language, textScale);
@@ -32,46 +34,39 @@ export function WordList({ words, selected, clearance, onOpen }: Props): ReactNo
 
   // New results start from the best match.
   useEffect(() => {
-    if (newest.current === words) return;
-    newest.current = words;
+    if (previous.current === words) return;
+    previous.current = words;
     if (list.current?.getState().scroll)
       void list.current.scrollToOffset({ offset: 0, animated: false });
   }, [words]);
 
-  function openAt(index: number): void {
-    const word = newest.current.at(index);
-    if (word) onOpen(word);
-  }
-
   return (
-    <NewestWords value={words}>
-      <LegendList
-        key={height}
-        ref={list}
-        data={listed}
-        extraData={selected}
-        // Equal rows are keyed by place, so that new results change their text and move nothing.
-        keyExtractor={({ id }, index) => (height ? String(index) : id)}
-        renderItem={({ item, index, data }) => (
-          <WordRow
-            word={item}
-            index={index}
-            height={height}
-            selected={item === selected}
-            last={index === data.length - 1}
-            onOpen={openAt}
-          />
-        )}
-        estimatedItemSize={estimate}
-        getFixedItemSize={() => height}
-        initialScrollIndex={firstIndex || undefined}
-        drawDistance={2 * estimate}
-        recycleItems
-        {...(process.env.EXPO_OS !== "web" && PHONE_KEYBOARD)}
-        style={styles.list}
-        contentContainerStyle={{ paddingBottom: clearance }}
-      />
-    </NewestWords>
+    <LegendList
+      key={height}
+      ref={list}
+      data={whole ? words : words.slice(0, firstIndex + SCREENFUL)}
+      extraData={selected}
+      // Equal rows are keyed by place, so that new results change their text and move nothing.
+      keyExtractor={({ id }, index) => (height ? String(index) : id)}
+      renderItem={({ item, index, data }) => (
+        <WordRow
+          word={item}
+          index={index}
+          height={height}
+          selected={item === selected}
+          last={index === data.length - 1}
+          onOpen={onOpen}
+        />
+      )}
+      estimatedItemSize={estimate}
+      getFixedItemSize={() => height}
+      initialScrollIndex={firstIndex || undefined}
+      drawDistance={2 * estimate}
+      recycleItems
+      {...(process.env.EXPO_OS !== "web" && PHONE_KEYBOARD)}
+      style={styles.list}
+      contentContainerStyle={{ paddingBottom: clearance }}
+    />
   );
 }
 

@@ -1,14 +1,16 @@
-import { createContext, type ReactNode, useContext, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { PlayButton } from "@/components/audio/PlayButton";
 import { Box } from "@/components/ui/Box";
 import { joinStyles } from "@/components/ui/joinStyles";
+import { Later } from "@/components/ui/Later";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/layout";
 import { TYPE_SCALE } from "@/constants/typeScale";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { useSearch } from "@/contexts/SearchContext";
 import { clipOf } from "@/course/clips";
 import { meaningOf, withArticle } from "@/rules/words";
 import type { Language, Word } from "@/types/content";
@@ -18,46 +20,34 @@ const PADDING = 10;
 /** A gloss fits one line; a Spanish definition needs two. */
 const MEANINGS = { en: { size: "small", lines: 1 }, es: { size: "caption", lines: 2 } } as const;
 
-/** The newest results. A row's text shows them a frame before the list itself catches up. */
-export const NewestWords = createContext<Word[]>([]);
-
 export function rowHeight(language: Language, textScale: number): number {
   const { size, lines } = MEANINGS[language];
   const text = TYPE_SCALE.body.lineHeight + lines * TYPE_SCALE[size].lineHeight;
   return Math.ceil(text * textScale) + 2 * PADDING + 1;
 }
 
-/** Without a height the text wraps freely. */
-type LinesProps = { index: number; selected: boolean; height?: number };
+type NewestProps = { index: number; read: (word: Word, language: Language) => string };
 
-function Lines({ index, selected, height }: LinesProps): ReactNode {
+/** The text of the newest result at a place, which shows a frame before its row catches up. */
+function Newest({ index, read }: NewestProps): ReactNode {
   const { language } = usePreferences();
-  const { size, lines } = MEANINGS[language];
-  const shown = useContext(NewestWords).at(index);
-  if (!shown) return null;
-  return (
-    <>
-      <Text
-        lang="es"
-        strong={selected}
-        tone={selected ? "accent" : "ink"}
-        numberOfLines={height && 1}
-      >
-        {withArticle(shown)}
-      </Text>
-      <Text size={size} tone="muted" numberOfLines={height && lines}>
-        {meaningOf(shown, language)}
-      </Text>
-    </>
-  );
+  const word = useSearch().words.at(index);
+  return word && read(word, language);
 }
 
-type Props = LinesProps & { word: Word; last: boolean; onOpen: (index: number) => void };
+type Props = {
+  word: Word;
+  index: number;
+  /** Without a height the text wraps freely. */
+  height?: number;
+  selected: boolean;
+  last: boolean;
+  onOpen: (word: Word) => void;
+};
 
-export function WordRow({ word, last, onOpen, ...lines }: Props): ReactNode {
-  const { index, selected, height } = lines;
-  // The button is half of a row's cost, so a new list draws its text first.
-  const settled = useDeferredValue(true, false);
+export function WordRow({ word, index, height, selected, last, onOpen }: Props): ReactNode {
+  const { size, lines } = MEANINGS[usePreferences().language];
+
   return (
     <Box
       row
@@ -69,12 +59,24 @@ export function WordRow({ word, last, onOpen, ...lines }: Props): ReactNode {
         grow
         accessibilityLanguage="es"
         aria-current={selected}
-        onPress={() => onOpen(index)}
+        onPress={() => onOpen(word)}
         style={styles.words}
       >
-        <Lines {...lines} />
+        <Text
+          lang="es"
+          strong={selected}
+          tone={selected ? "accent" : "ink"}
+          numberOfLines={height && 1}
+        >
+          <Newest index={index} read={withArticle} />
+        </Text>
+        <Text size={size} tone="muted" numberOfLines={height && lines}>
+          <Newest index={index} read={meaningOf} />
+        </Text>
       </Touchable>
-      {settled && <PlayButton clip={clipOf.word(word)} text={word.headword} />}
+      <Later>
+        <PlayButton clip={clipOf.word(word)} text={word.headword} />
+      </Later>
     </Box>
   );
 }

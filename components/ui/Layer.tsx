@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { joinStyles } from "./joinStyles";
+
+/** One of several views that share a space. All stay mounted, so bringing one forward is quick. */
+export function Layer({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View
+      aria-hidden={!shown}
+      collapsable={false}
+      dataSet={{ layer: shown ? "shown" : "hidden" }}
+      style={joinStyles(styles, "layer", { hidden: !shown })}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, zIndex: 1 },
+  hidden: { opacity: 0, zIndex: 0 },
+});
