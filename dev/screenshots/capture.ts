@@ -59,26 +59,37 @@ async function capture(): Promise<void> {
       learner === "weeks" || learner === "tenYears"
         ? await storedValues(sampleLearner(learner, new Date()))
         : {};
-    const context = await learnerContext(browser, address, values, {
-      viewport: { width, height },
-      colorScheme: theme === "dark" ? "dark" : "light",
-      locale: language,
-    });
+    const context = await learnerContext(
+      browser,
+      address,
+      {},
+      {
+        viewport: { width, height },
+        colorScheme: theme === "dark" ? "dark" : "light",
+        locale: language,
+      }
+    );
     const page = await context.newPage();
     const folder = `screenshots/${Object.values(setting).join("-")}-${options.text}`;
 
     for (const scene of SCENES.filter(({ name }) => name.match(options.scenes))) {
-      if (scene.given) {
-        await page.goto("/manifest.webmanifest");
-        await page.evaluate(
-          ([key, value]) => localStorage.setItem(key, value),
-          [JOURNAL_KEY, encodeRecord({ rows: scene.given })]
-        );
-      }
+      // Each scene starts from the same learner, whatever the one before it did.
+      await page.unrouteAll();
+      await page.goto("/manifest.webmanifest");
+      await page.evaluate(
+        (stored) => {
+          localStorage.clear();
+          Object.assign(localStorage, stored);
+        },
+        { ...values, [JOURNAL_KEY]: encodeRecord({ rows: scene.given ?? {} }) }
+      );
       await page.goto(scene.address);
       await page.getByRole("heading").first().waitFor();
       await scene.reach?.(page, language === "es" ? SPANISH : ENGLISH);
       await page.waitForTimeout(SETTLE_MILLISECONDS);
+      await page.evaluate(
+        "new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }))"
+      );
       await page.screenshot({ path: `${folder}/${scene.name}.png` });
     }
     await context.close();

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import type { Strings } from "@/constants/strings/english";
-import { LESSONS } from "@/course/lessons";
+import { LESSONS, WORD_IDS } from "@/course/lessons";
 import type { Changes } from "@/types/progress";
 
 /** A screen in one state: an address, and whatever a learner does there to reach that state. */
@@ -44,6 +44,14 @@ function firstLessonAt(stepsDone: number, othersDone = false): Changes {
   };
 }
 
+/** A deck of the course's first words and no others, all due at one time. */
+function deck(size: number, dueAt: number): Changes {
+  const card = { ease: 2.5, intervalDays: 6, repetitions: 2, lapses: 0, dueAt, createdAt: 0 };
+  return {
+    cards: Object.fromEntries(WORD_IDS.map((id, index) => [id, index < size ? card : null])),
+  };
+}
+
 function answerTen(page: Page): Promise<void> {
   return keys(page, ["1", "Enter"], 10);
 }
@@ -73,6 +81,24 @@ export const SCENES: Scene[] = [
   { name: "settings", address: "/settings" },
   { name: "reset", address: "/settings", reach: (page, { settings }) => tap(page, settings.reset) },
   { name: "not-found", address: "/nowhere" },
+  {
+    name: "save-failed",
+    address: "/quiz/quick",
+    reach: async (page) => {
+      await page.evaluate("void (Storage.prototype.setItem = () => { throw new Error('Full'); })");
+      await keys(page, ["1"]);
+      await page.getByRole("alert").waitFor();
+    },
+  },
+  {
+    name: "crash",
+    address: "/learn/vocabulary",
+    reach: async (page, { crash }) => {
+      await page.route("**/vocabulary-*.js", (route) => route.fulfill({ body: "" }));
+      await page.reload();
+      await page.getByText(crash.title).waitFor();
+    },
+  },
   { name: "listening", address: "/learn/listening" },
   {
     name: "listening-question",
@@ -133,8 +159,19 @@ export const SCENES: Scene[] = [
   },
   { name: "word", address: "/learn/vocabulary/word/libreria" },
   { name: "review", address: "/review" },
-  { name: "review-back", address: "/review", reach: (page) => keys(page, [" "]) },
-  { name: "review-summary", address: "/review", reach: (page) => keys(page, [" ", "3"], 20) },
+  {
+    name: "review-back",
+    address: "/review",
+    given: deck(3, 0),
+    reach: (page) => keys(page, [" "]),
+  },
+  {
+    name: "review-summary",
+    address: "/review",
+    given: deck(25, 0),
+    reach: (page) => keys(page, [" ", "3"], 20),
+  },
+  { name: "review-caught-up", address: "/review", given: deck(3, Date.UTC(2100, 0)) },
   { name: "quiz", address: "/quiz/quick" },
   {
     name: "quiz-feedback",
@@ -186,6 +223,14 @@ export const SCENES: Scene[] = [
     reach: async (page, { dialogues }) => {
       await tap(page, "Marta");
       await page.getByText(dialogues.yourTurn, { exact: true }).waitFor();
+    },
+  },
+  {
+    name: "role-play-end",
+    address: "/role-play/cafe",
+    reach: async (page, { dialogues }) => {
+      await tap(page, "Marta");
+      while (await page.getByText(dialogues.finished).isHidden()) await keys(page, ["Enter"]);
     },
   },
   { name: "lessons", address: "/learn/lessons" },

@@ -13,6 +13,8 @@ const learner = once(() => sampleLearner("weeks", new Date(TODAY)));
 
 // Without motion, no colour is measured half-way through a fade.
 test.use({ contextOptions: { reducedMotion: "reduce" } });
+// The crash is brought about by an empty bundle.
+test.use({ expectedProblem: /Requiring unknown module/ });
 
 for (const { name, address, given = {}, reach } of SCENES) {
   for (const colorScheme of ["light", "dark"] as const) {
