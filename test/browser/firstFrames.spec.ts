@@ -1,0 +1,93 @@
+import type { Locator, Page } from "@playwright/test";
+
+import { open, pass } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { answerRightly } from "./support/questions";
+import { button, heading, row, tab, text } from "./support/screen";
+
+/** Long enough for a screen to start preparing what may come next. */
+const REST = 1000;
+
+/** The text in front just after a click, before anything that was put off to a later frame. */
+function shownAtOnce(control: Locator) {
+  return control.evaluate(async (element: HTMLElement) => {
+    element.click();
+    await Promise.resolve();
+    return document.querySelector("[data-layer=shown]").textContent;
+  });
+}
+
+async function untilPrepared(page: Page, hiddenText: string) {
+  await pass(page, REST);
+  await expect(page.getByText(hiddenText, { exact: true })).toBeAttached();
+}
+
+test("a pressed tab shows what was just earned in its first frame", async ({ page }) => {
+  await open(page, "/practice");
+  await untilPrepared(page, "0 / 100 points");
+  await row(page, "Quick Quiz").click();
+  await answerRightly(page, 1);
+  await button(page, "Close").click();
+  await expect(heading(page, "Practice")).toBeVisible();
+  expect(await shownAtOnce(tab(page, "Home"))).toContain("5 / 100 points");
+  await expect(page).toHaveURL("/");
+});
+
+test("of several tabs pressed within a frame, the last one stays", async ({ page }) => {
+  await open(page, "/");
+  await page
+    .getByRole("tab")
+    .evaluateAll((tabs: HTMLElement[]) => [4, 0, 3, 2].forEach((index) => tabs[index].click()));
+  await expect(page).toHaveURL("/practice");
+  await expect(heading(page, "Practice")).toBeVisible();
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("Practice");
+});
+
+test("the prepared word list takes on each category, with no search left over", async ({
+  page,
+}) => {
+  await open(page, "/learn/vocabulary");
+  await untilPrepared(page, "hola");
+  await expect(page).toHaveURL("/learn/vocabulary");
+  await row(page, "Animals").click();
+  await expect(page).toHaveURL("/learn/vocabulary/animals");
+  await expect(button(page, "Play perro")).toBeVisible();
+  await expect(text(page, "hola")).toBeHidden();
+  await page.getByRole("searchbox").fill("tren");
+
+  await page.goBack();
+  await untilPrepared(page, "hola");
+  await row(page, "All words").click();
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+  await row(page, "hola").click();
+  await expect(page).toHaveURL("/learn/vocabulary/word/hola");
+});
+
+test("preparing the word list leaves the browser's Back and Forward as they were", async ({
+  page,
+}) => {
+  await open(page, "/learn");
+  await row(page, "Vocabulary").click();
+  await untilPrepared(page, "hola");
+  await row(page, "Animals").click();
+  await expect(heading(page, "Animals")).toBeVisible();
+  await page.goBack();
+  await untilPrepared(page, "hola");
+  await page.goForward();
+  await expect(heading(page, "Animals")).toBeVisible();
+  await page.goBack();
+  await untilPrepared(page, "hola");
+  await page.goBack();
+  await expect(heading(page, "Learn")).toBeVisible();
+});
+
+test("clearing a search returns to the categories where they were left", async ({ page }) => {
+  await open(page, "/learn/vocabulary");
+  await row(page, "Animals").scrollIntoViewIfNeeded();
+  await page.getByRole("searchbox").fill("perro");
+  await expect(button(page, "Play perro")).toBeVisible();
+  await expect(row(page, "Animals")).toBeHidden();
+  await button(page, "Clear the search").click();
+  await expect(row(page, "Animals")).toBeInViewport();
+  await expect(button(page, "Play hola")).toBeHidden();
+});
