@@ -6,7 +6,10 @@ import { BROWSER_TEXT_SCALE } from "@/device/display";
 
 import { useProvided } from "./useProvided";
 
-type Layout = Record<keyof typeof BREAKPOINTS | "sideways" | "largeText" | "keyboard", boolean> & {
+type Layout = Record<
+  keyof typeof BREAKPOINTS | "sideways" | "roomy" | "largeText" | "keyboard",
+  boolean
+> & {
   textScale: number;
 };
 
@@ -26,6 +29,7 @@ export function LayoutProvider({ children }: { children: ReactNode }): ReactNode
     short,
     // A phone on its side has width to spare and no height.
     sideways: wide && short,
+    roomy: wide && !short,
     largeText: textScale >= 1.3,
     // Shortcuts are advertised only where there is likely to be a keyboard.
     keyboard: process.env.EXPO_OS === "web" && width >= BREAKPOINTS.rail,

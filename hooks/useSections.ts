@@ -34,11 +34,7 @@ export function useSections(): Record<(typeof SECTIONS)[number], Standing> {
     lessons: standing(countDone(LESSONS, lessons), LESSONS.length, strings.doneOf),
     vocabulary: standing(deckOf(cards).length, WORD_IDS.length, strings.words.studiedOf),
     grammar: standing(countRecorded(TOPICS, grammar), TOPICS.length, strings.doneOf),
-    verbs: standing(
-      cellsAt("mastered", CELLS, forms).length,
-      CELLS.length,
-      strings.verbs.masteredOf
-    ),
+    verbs: standing(cellsAt("mastered", CELLS, forms).length, CELLS.length, strings.masteredOf),
     dialogues: standing(countRecorded(DIALOGUES, dialogues), DIALOGUES.length, strings.doneOf),
     listening: standing(countScored(EXERCISES, listening), EXERCISES.length, strings.doneOf),
   };

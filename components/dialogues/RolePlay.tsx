@@ -49,6 +49,7 @@ export function RolePlay({
         <Text size="small" tone="muted" centred>
           {dialogues.rules}
         </Text>
+        <KeyPhrases dialogue={dialogue} />
       </Screen>
     );
   }
@@ -69,6 +70,7 @@ export function RolePlay({
       other={{ label: dialogues.otherPart, onPress: () => setStage({ part: otherPart }) }}
       result={
         <Message
+          hero
           icon="masks"
           title={dialogues.finished}
           text={earned > 0 ? strings.pointsEarned(earned) : dialogues.paidToday}

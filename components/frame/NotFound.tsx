@@ -16,8 +16,8 @@ export function NotFound(): ReactNode {
     router.replace("/");
   }
   return (
-    <Screen title={strings.notFound.heading} backTo="/" column>
-      <Message icon="signpost" title={strings.notFound.title} text={strings.notFound.text}>
+    <Screen title={strings.notFound.heading} backTo="/" column stage="low">
+      <Message hero icon="signpost" title={strings.notFound.title} text={strings.notFound.text}>
         <Button label={strings.goHome} onPress={goHome} />
       </Message>
     </Screen>

@@ -1,13 +1,12 @@
 import { type ErrorBoundaryProps, router } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 
 import { Box } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
 import { Message } from "@/components/ui/Message";
+import { Middle } from "@/components/ui/Middle";
 import { Text } from "@/components/ui/Text";
-import { GUTTER, MAXIMUM_WIDTH } from "@/constants/layout";
 import { LayoutProvider } from "@/contexts/LayoutContext";
 import { PreferencesProvider, usePreferences } from "@/contexts/PreferencesContext";
 
@@ -18,7 +17,7 @@ export function Standalone({ children }: { children: ReactNode }): ReactNode {
     <PreferencesProvider>
       <LayoutProvider>
         <Box grow fill="page" role="main">
-          <ScrollView contentContainerStyle={styles.middle}>{children}</ScrollView>
+          <Middle>{children}</Middle>
         </Box>
       </LayoutProvider>
     </PreferencesProvider>
@@ -46,14 +45,3 @@ export function Crash({ error, retry }: ErrorBoundaryProps): ReactNode {
     </Message>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: {
-    flexGrow: 1,
-    justifyContent: "center",
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAXIMUM_WIDTH.column,
-    padding: GUTTER,
-  },
-});

@@ -16,6 +16,13 @@ import { Wordmark } from "./Wordmark";
 
 export const CAPSULE_CLEARANCE = 72;
 
+/** A capsule would cover a quarter of a phone on its side, which gets a slim strip instead. */
+export function useTabBarShape(): "capsule" | "strip" | "rail" {
+  const { rail, sideways } = useLayout();
+  if (rail) return "rail";
+  return sideways ? "strip" : "capsule";
+}
+
 type TabProps = {
   index: number;
   routeKey: string;
@@ -26,11 +33,12 @@ type TabProps = {
 function Tab({ index, routeKey, current, navigation }: TabProps): ReactNode {
   const { strings } = usePreferences();
   const { rail, narrow, largeText } = useLayout();
+  const shape = useTabBarShape();
   const { route, title, icon, selectedIcon } = TABS[index];
   const { pressed, press } = usePressedTab();
   const selected = pressed ? pressed === route : current;
   const tone = selected ? "accent" : "muted";
-  const selectedFill = rail ? "card" : "page";
+  const selectedFill = shape === "capsule" ? "page" : "card";
 
   function open(): void {
     // A stack hears this and returns to its first screen when its own tab is pressed again.
@@ -44,9 +52,10 @@ function Tab({ index, routeKey, current, navigation }: TabProps): ReactNode {
       aria-selected={selected}
       aria-label={strings.tabs[title]}
       row={rail}
+      centred={!rail}
       fill={selected ? selectedFill : undefined}
       onPress={open}
-      style={rail ? styles.railTab : styles.capsuleTab}
+      style={styles[`${shape}Tab`]}
     >
       <Icon name={selected ? selectedIcon : icon} tone={tone} size={22} />
       {(rail || !largeText) && (
@@ -63,9 +72,9 @@ function Tab({ index, routeKey, current, navigation }: TabProps): ReactNode {
   );
 }
 
-/** The web's tab bar: a floating capsule, or a side rail on a large screen. */
+/** The web's tab bar: a floating capsule, or a bar down the side where there is width to spare. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { rail } = useLayout();
+  const shape = useTabBarShape();
   const tabs = state.routes.map(({ key }, index) => (
     <Tab
       key={key}
@@ -76,18 +85,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     />
   ));
 
-  return rail ? (
-    <Box role="navigation" style={styles.rail}>
-      <Box style={styles.wordmark}>
-        <Wordmark />
-      </Box>
-      <Box role="tablist" gap={4}>
+  return shape === "capsule" ? (
+    <Box role="navigation" style={[styles.dock, { bottom: insets.bottom + GAP }]}>
+      <Box role="tablist" row fill="card" outline="hairline" style={styles.capsule}>
         {tabs}
       </Box>
     </Box>
   ) : (
-    <Box role="navigation" style={[styles.dock, { bottom: insets.bottom + GAP }]}>
-      <Box role="tablist" row fill="card" outline="hairline" style={styles.capsule}>
+    <Box role="navigation" style={[styles[shape], { marginLeft: insets.left }]}>
+      {shape === "rail" && (
+        <Box style={styles.wordmark}>
+          <Wordmark />
+        </Box>
+      )}
+      <Box role="tablist" gap={4}>
         {tabs}
       </Box>
     </Box>
@@ -98,6 +109,8 @@ const styles = StyleSheet.create({
   rail: { width: 212, paddingLeft: 20, paddingTop: 20, gap: 20 },
   wordmark: { paddingHorizontal: 16 },
   railTab: { gap: GAP, paddingHorizontal: 16, minHeight: 48, borderRadius: RADIUS.pill },
+  strip: { justifyContent: "center", paddingLeft: 8 },
+  stripTab: { minWidth: 72, minHeight: 56, borderRadius: RADIUS.card },
   dock: {
     position: "absolute",
     left: 10,
@@ -106,12 +119,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   capsule: { width: "100%", maxWidth: 480, padding: 4, borderWidth: 1, borderRadius: RADIUS.pill },
+  capsuleTab: { flexGrow: 1, minHeight: 52, borderRadius: RADIUS.pill },
   tightLabel: { fontSize: 12 },
-  capsuleTab: {
-    flexGrow: 1,
-    minHeight: 52,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill,
-  },
 });

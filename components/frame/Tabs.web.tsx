@@ -6,19 +6,20 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 
 import { Layer } from "@/components/ui/Layer";
 import { TABS } from "@/constants/places";
-import { useLayout } from "@/contexts/LayoutContext";
 import { PressedTabProvider, usePressedTab } from "@/contexts/PressedTabContext";
 import { useAfterRest } from "@/hooks/useAfterRest";
 
-import { CAPSULE_CLEARANCE, TabBar } from "./TabBar";
+import { CAPSULE_CLEARANCE, TabBar, useTabBarShape } from "./TabBar";
 
 function TabScene({ route, children }: { route: string; children: ReactNode }): ReactNode {
-  const { rail } = useLayout();
+  const floating = useTabBarShape() === "capsule";
   const { pressed } = usePressedTab();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   // Screens keep clear of the floating capsule as they would of a home bar.
-  const clear = rail ? insets : { ...insets, bottom: insets.bottom + CAPSULE_CLEARANCE };
+  const clear = floating
+    ? { ...insets, bottom: insets.bottom + CAPSULE_CLEARANCE }
+    : { ...insets, left: 0 };
 
   return (
     <Layer shown={pressed ? pressed === route : focused}>
@@ -28,7 +29,7 @@ function TabScene({ route, children }: { route: string; children: ReactNode }): 
 }
 
 export function Tabs(): ReactNode {
-  const { rail } = useLayout();
+  const floating = useTabBarShape() === "capsule";
   const [lazy, setLazy] = useState(true);
 
   // The other tabs are drawn in the background, to be ready as a phone's native tabs are.
@@ -43,7 +44,7 @@ export function Tabs(): ReactNode {
           lazy,
           headerShown: false,
           sceneStyle: styles.scene,
-          tabBarPosition: rail ? "left" : "bottom",
+          tabBarPosition: floating ? "bottom" : "left",
         }}
         screenLayout={({ route, children }) => <TabScene route={route.name}>{children}</TabScene>}
       >

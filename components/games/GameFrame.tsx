@@ -59,7 +59,7 @@ export function GameFrame({ game, clock, status, children, footer, phase }: Prop
       footer={running && footer}
     >
       {!running && (
-        <Message icon="pause" {...strings.games.paused}>
+        <Message hero icon="pause" {...strings.games.paused}>
           <Button label={strings.games.resume} onPress={clock.resume} />
         </Message>
       )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Box";
 import { Section } from "@/components/ui/Group";
 import { Message } from "@/components/ui/Message";
 import { Summary } from "@/components/ui/Summary";
@@ -19,16 +20,17 @@ export function GameStart({ game, onPlay }: { game: Game; onPlay: () => void }):
     <Summary
       title={strings.places[game]}
       closeTo="/practice"
+      stage="low"
       onFinish={onPlay}
       finishLabel={strings.games.start}
-      result={
-        <Message icon={PLACES[game].icon} title={goal} text={rules}>
-          <Text size="small" tone="muted" centred>
-            {keyboard ? `${scoring} ${keys} ${strings.games.pauseKey}` : scoring}
-          </Text>
-        </Message>
-      }
+      result={<Message hero icon={PLACES[game].icon} title={goal} text={rules} />}
     >
+      <Section label={strings.games.scoring}>
+        <Card gap={8}>
+          <Text>{scoring}</Text>
+          {keyboard && <Text size="small" tone="muted">{`${keys} ${strings.games.pauseKey}`}</Text>}
+        </Card>
+      </Section>
       <Section label={strings.games.yourBest}>
         <TopScores game={game} limit={3} />
       </Section>

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedProps } from "react-native-reanimated";
-import Svg, { Circle } from "react-native-svg";
+import { Circle } from "react-native-svg";
 
 import { OptionList } from "@/components/quiz/OptionList";
 import { Box } from "@/components/ui/Box";
 import { Pill } from "@/components/ui/Pill";
+import { ARC } from "@/components/ui/Ring";
+import { Ring } from "@/components/ui/Ring";
+import { RING_LENGTH } from "@/components/ui/Ring";
 import { Text } from "@/components/ui/Text";
 import { Headword } from "@/components/words/WordEntry";
 import { useLayout } from "@/contexts/LayoutContext";
@@ -21,45 +24,30 @@ import { meaningOf } from "@/rules/words";
 
 import { GameFrame, type GameProps } from "./GameFrame";
 
-const RING_RADIUS = 45;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const HURRY_SECONDS = 10;
 
 const Arc = Animated.createAnimatedComponent(Circle);
 
-function Ring({ clock, size }: { clock: GameClock; size: number }): ReactNode {
+function Countdown({ clock, size }: { clock: GameClock; size: number }): ReactNode {
   const { colours, strings } = usePreferences();
   const { secondsLeft, fractionLeft } = useCountdown(clock, 0, SPEED_MILLISECONDS);
   const runDown = useAnimatedProps(() => ({
     strokeDashoffset: RING_LENGTH * (1 - fractionLeft.get()),
   }));
   const tone = secondsLeft <= HURRY_SECONDS ? "incorrect" : "accent";
-  const circle = { cx: 50, cy: 50, r: RING_RADIUS, fill: "none", strokeWidth: 7 };
 
   return (
-    <Box
-      centred
+    <Ring
+      size={size}
       accessible
       role="timer"
       aria-label={strings.games.secondsLeft(secondsLeft)}
-      style={{ width: size, height: size }}
+      arc={<Arc {...ARC} stroke={colours[tone]} animatedProps={runDown} />}
     >
-      <Box style={styles.ring}>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Circle {...circle} stroke={colours.track} />
-          <Arc
-            {...circle}
-            stroke={colours[tone]}
-            strokeDasharray={RING_LENGTH}
-            strokeLinecap="round"
-            animatedProps={runDown}
-          />
-        </Svg>
-      </Box>
       <Text size={size > 100 ? "hero" : "heading"} strong tone={tone}>
         {secondsLeft}
       </Text>
-    </Box>
+    </Ring>
   );
 }
 
@@ -88,7 +76,7 @@ export function SpeedRound({ seed, onEnd }: GameProps): ReactNode {
       <Box row={sideways} gap={8} style={styles.stage}>
         <Box centred grow={sideways} gap={short ? 8 : 20} style={styles.stage}>
           <Box centred row={short} gap={12}>
-            <Ring clock={clock} size={short ? 72 : 148} />
+            <Countdown clock={clock} size={short ? 72 : 148} />
             <Pill icon="bolt">{`${strings.games.score} ${volley.score}`}</Pill>
           </Box>
           <Headword word={word} centred />
@@ -111,5 +99,4 @@ export function SpeedRound({ seed, onEnd }: GameProps): ReactNode {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1 },
-  ring: { position: "absolute", transform: [{ rotate: "-90deg" }] },
 });

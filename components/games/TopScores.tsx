@@ -13,7 +13,9 @@ import { useProgress } from "@/hooks/useProgress";
 import { medalFor } from "@/rules/games/topScores";
 import type { Game } from "@/types/progress";
 
-export function Medal({ rank, size }: { rank: number; size: number }): ReactNode {
+const MEDAL_TYPE = { 32: "caption", 48: "title", 112: "hero" } as const;
+
+export function Medal({ rank, size }: { rank: number; size: keyof typeof MEDAL_TYPE }): ReactNode {
   const { games } = usePreferences().strings;
   const medal = medalFor(rank);
   return (
@@ -25,7 +27,7 @@ export function Medal({ rank, size }: { rank: number; size: number }): ReactNode
       role="img"
       aria-label={`${rank}. ${games.medals[medal]}`}
     >
-      <Text size={size > 40 ? "title" : "caption"} strong tone="onFill">
+      <Text size={MEDAL_TYPE[size]} strong tone="onFill">
         {rank}
       </Text>
     </Disc>

@@ -14,13 +14,13 @@ import { SECTIONS, useSections } from "@/hooks/useSections";
 
 export function LearnHub(): ReactNode {
   const { strings } = usePreferences();
-  const { wide } = useLayout();
+  const { wide, roomy } = useLayout();
   const sections = useSections();
   const Entry = wide ? PlaceTile : PlaceRow;
 
   const entries = SECTIONS.map((section) => (
     <Entry key={section} place={section} detail={strings.sections[section]}>
-      <Box gap={4} style={wide ? styles.inTile : styles.inRow}>
+      <Box gap={4} style={roomy ? styles.apart : styles.close}>
         <ProgressBar fraction={sections[section].fraction} />
         <Text size="caption">{sections[section].detail}</Text>
       </Box>
@@ -29,9 +29,12 @@ export function LearnHub(): ReactNode {
 
   return (
     <Screen title={strings.tabs.learn}>
-      {wide ? <Grid columns={2}>{entries}</Grid> : <Group>{entries}</Group>}
+      {wide ? <Grid columns={roomy ? 2 : 3}>{entries}</Grid> : <Group>{entries}</Group>}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ inRow: { marginTop: 8 }, inTile: { marginTop: 36 } });
+const styles = StyleSheet.create({
+  close: { marginTop: "auto", paddingTop: 8 },
+  apart: { marginTop: "auto", paddingTop: 56 },
+});

@@ -34,7 +34,7 @@ export function LessonCard(): ReactNode {
     );
   }
   return (
-    <Card gap={14}>
+    <Card gap={14} style={styles.card}>
       <Box gap={2}>
         <Box spread wrap>
           <Label>{`${lessons.number(lesson.order)} · ${percent(percentDone([lesson], records))}`}</Label>
@@ -56,4 +56,7 @@ export function LessonCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ reminder: { marginVertical: -10 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: "space-between" },
+  reminder: { marginVertical: -10 },
+});

@@ -2,7 +2,8 @@ import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { Figures } from "@/components/progress/Figures";
-import { Appear } from "@/components/ui/Appear";
+import { LevelCard } from "@/components/progress/LevelCard";
+import { PointsChart } from "@/components/progress/PointsChart";
 import { Message } from "@/components/ui/Message";
 import { Summary } from "@/components/ui/Summary";
 import { Text } from "@/components/ui/Text";
@@ -31,16 +32,17 @@ function CourseEnd(): ReactNode {
       onFinish={() => router.replace("/review")}
       finishLabel={strings.review.start}
       result={
-        <Appear spring>
-          <Message
-            icon="flag"
-            title={lessons.endOfLine}
-            text={`${lessons.courseSummary(LESSONS.length, WORD_IDS.length)} ${lessons.keepReviewing}`}
-          />
-        </Appear>
+        <Message
+          hero
+          icon="flag"
+          title={lessons.endOfLine}
+          text={`${lessons.courseSummary(LESSONS.length, WORD_IDS.length)} ${lessons.keepReviewing}`}
+        />
       }
     >
+      <LevelCard />
       <Figures />
+      <PointsChart />
     </Summary>
   );
 }
@@ -65,18 +67,17 @@ export function LessonEnd({ lesson, replay }: { lesson: Lesson; replay: boolean 
       onFinish={() => (next ? router.replace(`/lesson/${next.id}`) : setArrived(true))}
       finishLabel={next ? lessons.nextLesson : strings.continue}
       result={
-        <Appear spring>
-          <Message
-            icon="train"
-            title={lessons.finished(lesson.order)}
-            text={gains.filter(Boolean).join(" · ")}
-          >
-            <StepLine lesson={lesson} stepsDone={lesson.steps.length} />
-            <Text size="small" tone="muted" centred>
-              {lessons.nextStop(next ? titleOf(next) : lessons.endOfLine)}
-            </Text>
-          </Message>
-        </Appear>
+        <Message
+          hero
+          icon="train"
+          title={lessons.finished(lesson.order)}
+          text={gains.filter(Boolean).join(" · ")}
+        >
+          <StepLine lesson={lesson} stepsDone={lesson.steps.length} />
+          <Text size="small" tone="muted" centred>
+            {lessons.nextStop(next ? titleOf(next) : lessons.endOfLine)}
+          </Text>
+        </Message>
       }
     >
       <WordGroup label={lessons.wordsTaught} words={words} />

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { VerbHeading, VerbTable } from "@/components/verbs/VerbTable";
 import { TENSE_NAMES } from "@/constants/conjugation";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useKeys } from "@/hooks/useKeys";
 import type { Tense, Verb } from "@/types/content";
@@ -20,11 +21,12 @@ export function TableStep({
   onPractise: () => void;
 }): ReactNode {
   const { strings } = usePreferences();
+  const { sideways } = useLayout();
   useKeys((key) => key === "Enter" && onPractise);
   return (
     <Screen
       title={upperFirst(TENSE_NAMES[tense])}
-      column
+      column={!sideways}
       lang="es"
       phase="table"
       footer={
@@ -34,7 +36,7 @@ export function TableStep({
       }
     >
       <VerbHeading verb={verb} />
-      <VerbTable verb={verb} tense={tense} />
+      <VerbTable verb={verb} tense={tense} split={sideways} />
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 
 import { SoundHint } from "@/components/audio/SoundHint";
-import { ActionCard } from "@/components/ui/ActionCard";
 import { Appear } from "@/components/ui/Appear";
-import { Button, ButtonRow } from "@/components/ui/Button";
+import { Pager } from "@/components/ui/Pager";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { WordEntry } from "@/components/words/WordEntry";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useStore } from "@/contexts/ProgressContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
@@ -22,6 +22,7 @@ export function WordsStep({
 }: ExerciseProps & { wordIds: string[] }): ReactNode {
   const { strings } = usePreferences();
   const { byId } = useVocabulary();
+  const { sideways } = useLayout();
   const store = useStore();
   const [position, setPosition] = useState(0);
   const last = position === wordIds.length - 1;
@@ -43,25 +44,19 @@ export function WordsStep({
       title={strings.lessons.steps.words}
       aside={strings.countOf(position + 1, wordIds.length)}
       progress={(position + 1) / wordIds.length}
-      column
+      column={!sideways}
       phase={position}
       page={position}
       footer={
-        <ActionCard>
-          <ButtonRow>
-            <Button
-              look="onCard"
-              label={strings.previous}
-              disabled={position === 0}
-              onPress={previous}
-            />
-            <Button label={last ? finishLabel : strings.next} onPress={next} />
-          </ButtonRow>
-        </ActionCard>
+        <Pager
+          first={position === 0}
+          onPrevious={previous}
+          next={{ label: last ? finishLabel : strings.next, onPress: next }}
+        />
       }
     >
       <Appear style={{ marginTop: 8 }}>
-        <WordEntry word={byId[wordIds[position]]} autoplay />
+        <WordEntry word={byId[wordIds[position]]} autoplay split={sideways} />
       </Appear>
       <Text size="caption" tone="muted" centred>
         {strings.lessons.wordsJoinReview}

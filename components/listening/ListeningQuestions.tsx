@@ -1,13 +1,11 @@
 import { type ReactNode, useState } from "react";
 
-import { SoundHint } from "@/components/audio/SoundHint";
-import { ActionCard } from "@/components/ui/ActionCard";
 import { Box, Card } from "@/components/ui/Box";
-import { Button, ButtonRow } from "@/components/ui/Button";
+import { Button } from "@/components/ui/Button";
 import { Section } from "@/components/ui/Group";
 import type { HeaderProps } from "@/components/ui/Header";
-import { Icon } from "@/components/ui/Icon";
 import { Option } from "@/components/ui/Option";
+import { Pager } from "@/components/ui/Pager";
 import { Screen } from "@/components/ui/Screen";
 import { Label, Text } from "@/components/ui/Text";
 import { useLayout } from "@/contexts/LayoutContext";
@@ -18,6 +16,7 @@ import type { Player } from "@/hooks/usePlayer";
 import { optionOrders } from "@/rules/listening";
 import type { ListeningExercise } from "@/types/content";
 
+import { Briefing } from "./Briefing";
 import { PlayerCard } from "./PlayerCard";
 
 type Props = {
@@ -35,8 +34,8 @@ export function ListeningQuestions({
   control,
   onSubmit,
 }: Props): ReactNode {
-  const { strings, language } = usePreferences();
-  const { wide } = useLayout();
+  const { strings } = usePreferences();
+  const { wide, roomy } = useLayout();
   const { questions } = exercise;
   const { answers, seed, readTranscript } = control.attempt;
   const unanswered = questions.findIndex(({ id }) => answers[id] === undefined);
@@ -83,45 +82,28 @@ export function ListeningQuestions({
       </Card>
     </Section>
   ) : (
-    <Box gap={4}>
-      <Text size="small" tone="muted" italic centred>
-        {exercise.setting[language]}
-      </Text>
-      <Box row centred gap={4}>
-        <Icon name="lock" tone="muted" size={15} />
-        <Text size="caption" tone="muted">
-          {strings.listening.transcriptLocked}
-        </Text>
-      </Box>
-      <SoundHint />
-    </Box>
+    <Briefing exercise={exercise} />
   );
 
   return (
     <Screen
       {...header}
-      brief
+      stage="low"
       phase={position}
       page={position}
       pinned={<PlayerCard timing={exercise} player={player} wayOut={wayOut} />}
       companion={wide && notes}
       footer={
-        <ActionCard>
-          <ButtonRow>
-            <Button
-              look="onCard"
-              label={strings.previous}
-              disabled={position === 0}
-              onPress={() => setPosition(position - 1)}
-            />
-            <Button {...main} disabled={blocked} />
-          </ButtonRow>
-        </ActionCard>
+        <Pager
+          first={position === 0}
+          onPrevious={() => setPosition(position - 1)}
+          next={{ ...main, disabled: blocked }}
+        />
       }
     >
       <Box gap={4}>
         <Label>{strings.listening.questionOf(position + 1, questions.length)}</Label>
-        <Text role="heading" aria-level={2} size="title" strong lang="es">
+        <Text role="heading" aria-level={2} size={roomy ? "display" : "title"} strong lang="es">
           {question.prompt}
         </Text>
       </Box>

@@ -7,8 +7,8 @@ import { StatusMark } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useNow } from "@/hooks/useProgress";
+import { useTotals } from "@/hooks/useTotals";
 import { accuracyTrend } from "@/rules/history";
-import type { Table, Totals } from "@/types/progress";
 
 const SKILLS = [
   { kind: "listening", place: "listening" },
@@ -22,7 +22,8 @@ const DIRECTIONS = [
   { icon: "up", tone: "correct" },
 ] as const;
 
-export function Accuracy({ totals }: { totals: Table<Totals> }): ReactNode {
+export function Accuracy(): ReactNode {
+  const totals = useTotals();
   const { progress, percent } = usePreferences().strings;
   const now = useNow();
   return (

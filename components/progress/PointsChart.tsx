@@ -9,8 +9,8 @@ import { Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useDates } from "@/hooks/useDates";
 import { useNow } from "@/hooks/useProgress";
+import { useTotals } from "@/hooks/useTotals";
 import { pointsPerDay } from "@/rules/history";
-import type { Table, Totals } from "@/types/progress";
 
 const HEIGHT = 96;
 const STUB_HEIGHT = 3;
@@ -18,7 +18,8 @@ const BAR_SHARE = 0.72;
 /** So that a first day of a few points does not fill the chart. */
 const LEAST_SCALE = 50;
 
-export function PointsChart({ totals }: { totals: Table<Totals> }): ReactNode {
+export function PointsChart(): ReactNode {
+  const totals = useTotals();
   const { strings, colours } = usePreferences();
   const { progress } = strings;
   const dates = useDates();

@@ -6,9 +6,12 @@ import { Appear } from "@/components/ui/Appear";
 import { Box } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
 import type { HeaderProps } from "@/components/ui/Header";
+import { joinStyles } from "@/components/ui/joinStyles";
 import { Screen } from "@/components/ui/Screen";
 import { Label } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
+import { GUTTER } from "@/constants/layout";
+import { RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { haptic } from "@/device/haptics";
@@ -32,7 +35,7 @@ type Props = {
 /** Multiple-choice questions with feedback after each: a quiz, or a grammar check. */
 export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: Props): ReactNode {
   const { strings } = usePreferences();
-  const { short, sideways } = useLayout();
+  const { short, sideways, roomy } = useLayout();
   const { position, answers, answer, next } = useTurns<{ option?: number; correct: boolean }>(
     earlier.map((correct) => ({ correct }))
   );
@@ -64,7 +67,12 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
   );
   const question = (
     <>
-      <Box centred gap={6} style={short ? styles.tightPrompt : styles.prompt}>
+      <Box
+        centred
+        gap={6}
+        fill={roomy ? "card" : undefined}
+        style={joinStyles(styles, short ? "tightPrompt" : "prompt", { promptCard: roomy })}
+      >
         <Label centred>{item.instruction}</Label>
         {item.prompt}
       </Box>
@@ -94,6 +102,7 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
 
 const styles = StyleSheet.create({
   prompt: { minHeight: 140, paddingVertical: 12 },
+  promptCard: { minHeight: 220, borderRadius: RADIUS.card, paddingHorizontal: GUTTER },
   tightPrompt: { paddingTop: 6 },
   feedback: { gap: 6 },
 });

@@ -1,7 +1,9 @@
 import { type ReactNode, useDeferredValue } from "react";
 
-import { Box } from "@/components/ui/Box";
+import { Grid } from "@/components/ui/Grid";
 import { Option, optionState } from "@/components/ui/Option";
+import { GAP } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { useKeys } from "@/hooks/useKeys";
 import type { Language } from "@/types/content";
 
@@ -15,11 +17,12 @@ export function OptionList({
   reply,
   onChoose,
 }: Props): ReactNode {
+  const { roomy } = useLayout();
   useKeys((key) => Number(key) - 1 in options && (() => onChoose(Number(key) - 1)));
   // The round ignores a second answer anyway, so the feedback need not wait for this.
   const closed = useDeferredValue(Boolean(reply)) && Boolean(reply);
   return (
-    <Box gap={8}>
+    <Grid columns={roomy ? 2 : 1} gap={roomy ? GAP : 8}>
       {options.map((text, index) => (
         <Option
           key={index}
@@ -31,6 +34,6 @@ export function OptionList({
           onChoose={onChoose}
         />
       ))}
-    </Box>
+    </Grid>
   );
 }

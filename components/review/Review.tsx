@@ -18,8 +18,8 @@ export function Review(): ReactNode {
   return cards.length > 0 ? (
     <ReviewRound key={number} due={cards} onStart={start} />
   ) : (
-    <Screen title={strings.places.review} closeTo="/practice" column>
-      <ReviewOutlook onStart={start} />
+    <Screen title={strings.places.review} closeTo="/practice" column stage="low">
+      <ReviewOutlook hero onStart={start} />
       {due.length > 0 && <Button label={strings.review.start} onPress={() => start(due)} />}
     </Screen>
   );

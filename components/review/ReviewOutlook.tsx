@@ -12,8 +12,10 @@ import { useProgress } from "@/hooks/useProgress";
 import { type DeckCard, dueBy, nextDueAt } from "@/rules/deck";
 import { pendingLesson } from "@/rules/lessons";
 
+type Props = { hero?: boolean; onStart: (cards: DeckCard[]) => void };
+
 /** What there is to review outside a round: no cards, more that are due, or none for now. */
-export function ReviewOutlook({ onStart }: { onStart: (cards: DeckCard[]) => void }): ReactNode {
+export function ReviewOutlook({ hero, onStart }: Props): ReactNode {
   const { strings } = usePreferences();
   const { review } = strings;
   const router = useRouter();
@@ -23,7 +25,7 @@ export function ReviewOutlook({ onStart }: { onStart: (cards: DeckCard[]) => voi
 
   if (deck.length === 0) {
     return (
-      <Message icon="cards" {...review.noCards}>
+      <Message hero={hero} icon="cards" {...review.noCards}>
         {lesson && (
           <Button
             label={review.openLesson}
@@ -39,11 +41,19 @@ export function ReviewOutlook({ onStart }: { onStart: (cards: DeckCard[]) => voi
     );
   }
   if (due.length > 0) {
-    return <Message icon="cards" title={review.dueCards(due.length)} text={review.inRounds} />;
+    return (
+      <Message
+        hero={hero}
+        icon="cards"
+        title={review.dueCards(due.length)}
+        text={review.inRounds}
+      />
+    );
   }
   const laterToday = dueBy(deck, endOfDay(now));
   return (
     <Message
+      hero={hero}
       icon="check"
       title={review.caughtUp}
       text={review.nextDue(dates.when(nextDueAt(deck), now))}

@@ -44,7 +44,14 @@ export function ReviewSummary({ round, changeLast, onStart }: Props): ReactNode 
       }
     >
       <ReviewOutlook onStart={onStart} />
-      <WordGroup label={strings.words.missed} words={lapsed} />
+      {lapsed.length > 0 ? (
+        <WordGroup label={strings.words.missed} words={lapsed} />
+      ) : (
+        <WordGroup
+          label={strings.review.wordsSeen}
+          words={round.cards.map(({ wordId }) => byId[wordId])}
+        />
+      )}
     </Summary>
   );
 }

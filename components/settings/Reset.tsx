@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { Card } from "@/components/ui/Box";
-import { Button, TextButton } from "@/components/ui/Button";
+import { Button, ButtonRow, TextButton } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { Section } from "@/components/ui/Group";
 import { Message } from "@/components/ui/Message";
@@ -39,8 +39,10 @@ export function Reset(): ReactNode {
       {asking && (
         <Dialog label={settings.reset} onClose={close}>
           <Message icon="bin" {...settings.resetQuestion}>
-            <Button look="onCard" label={settings.cancel} onPress={close} />
-            <Button look="danger" label={settings.confirmReset} onPress={reset} />
+            <ButtonRow>
+              <Button look="onCard" label={settings.cancel} onPress={close} />
+              <Button look="danger" label={settings.confirmReset} onPress={reset} />
+            </ButtonRow>
           </Message>
         </Dialog>
       )}

@@ -13,7 +13,7 @@ import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import type { Piece } from "@/rules/marks";
-import type { Verdict } from "@/rules/verdict";
+import type { Almost, Incorrect, Verdict } from "@/rules/verdict";
 import type { Cell } from "@/types/content";
 
 import { AccentLesson } from "./AccentLesson";
@@ -33,9 +33,22 @@ function Letters({ pieces, kind }: { pieces: Piece[]; kind: "almost" | "incorrec
   );
 }
 
-export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict }): ReactNode {
+/** Why a form was wrong. A phone on its side has room for this only beside the action card. */
+export function TypingLesson({
+  cell,
+  verdict,
+}: {
+  cell: Cell;
+  verdict: Almost | Incorrect;
+}): ReactNode {
   const { strings, language } = usePreferences();
-  const { short } = useLayout();
+  if (verdict.kind === "almost") return <AccentLesson cell={cell} verdict={verdict} />;
+  return <Explanation centred>{explainMistake(verdict, cell, strings, language)}</Explanation>;
+}
+
+export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict }): ReactNode {
+  const { strings } = usePreferences();
+  const { short, sideways } = useLayout();
   const { form } = cell;
   const replay = (
     <Later width={2 * TOUCH_TARGET + 6} height={TOUCH_TARGET}>
@@ -88,11 +101,7 @@ export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict
             </Span>
           </Text>
         )}
-      {kind === "almost" ? (
-        <AccentLesson cell={cell} verdict={verdict} />
-      ) : (
-        <Explanation centred>{explainMistake(verdict, cell, strings, language)}</Explanation>
-      )}
+      {!sideways && <TypingLesson cell={cell} verdict={verdict} />}
     </Appear>
   );
 }

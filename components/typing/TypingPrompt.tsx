@@ -4,9 +4,12 @@ import { StyleSheet } from "react-native";
 import { PlayButtons } from "@/components/audio/PlayButton";
 import { SoundHint } from "@/components/audio/SoundHint";
 import { Box } from "@/components/ui/Box";
+import { joinStyles } from "@/components/ui/joinStyles";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { PERSON_LABELS, PRONOUNS, TENSE_NAMES } from "@/constants/conjugation";
+import { RADIUS } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
 import { glossOf } from "@/course/verbs";
@@ -17,11 +20,23 @@ type Props = { cell: Cell; spoken: boolean; compact: boolean };
 export function TypingPrompt({ cell, spoken, compact }: Props): ReactNode {
   const { strings, language } = usePreferences();
   const { typing } = strings;
+  const grand = useLayout().roomy && !compact;
   const { verb, person, tense } = cell;
-  const size = compact ? "small" : "body";
+  const pill = {
+    size: compact ? "small" : "body",
+    fill: grand ? "page" : "card",
+    lang: "es",
+  } as const;
+  const verbSize = grand ? "score" : "hero";
 
   return (
-    <Box centred wrap={compact} gap={compact ? 6 : 10} style={!compact && styles.roomy}>
+    <Box
+      centred
+      wrap={compact}
+      gap={compact ? 6 : 10}
+      fill={grand ? "card" : undefined}
+      style={joinStyles(styles, { spaced: !compact, grand })}
+    >
       {spoken ? (
         <>
           <Text size={compact ? "small" : "title"} strong centred>
@@ -43,7 +58,7 @@ export function TypingPrompt({ cell, spoken, compact }: Props): ReactNode {
             <Text
               role="heading"
               aria-level={2}
-              size={compact ? "heading" : "hero"}
+              size={compact ? "heading" : verbSize}
               strong
               lang="es"
             >
@@ -56,12 +71,8 @@ export function TypingPrompt({ cell, spoken, compact }: Props): ReactNode {
             )}
           </Box>
           <Box wrap centred gap={6}>
-            <Pill size={size} lang="es">
-              {compact ? PRONOUNS[person][0] : PERSON_LABELS[person]}
-            </Pill>
-            <Pill size={size} lang="es">
-              {TENSE_NAMES[tense]}
-            </Pill>
+            <Pill {...pill}>{compact ? PRONOUNS[person][0] : PERSON_LABELS[person]}</Pill>
+            <Pill {...pill}>{TENSE_NAMES[tense]}</Pill>
           </Box>
         </>
       )}
@@ -69,4 +80,7 @@ export function TypingPrompt({ cell, spoken, compact }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ roomy: { paddingTop: 14, paddingBottom: 4 } });
+const styles = StyleSheet.create({
+  spaced: { paddingTop: 14, paddingBottom: 4 },
+  grand: { minHeight: 240, paddingTop: 4, borderRadius: RADIUS.card },
+});

@@ -19,12 +19,12 @@ import type { ExerciseProps } from "@/types/exercise";
 import type { TypingMode } from "@/types/progress";
 
 import { AccentKeys, AnswerField, type AnswerFieldHandle } from "./AnswerField";
-import { TypingFeedback } from "./TypingFeedback";
+import { TypingFeedback, TypingLesson } from "./TypingFeedback";
 import { TypingPrompt } from "./TypingPrompt";
 import { TypingSummary } from "./TypingSummary";
 
 /** With less height than this, as a small phone has above its keyboard, the prompt takes one line. */
-const ROOMY_HEIGHT = 480;
+const LEAST_HEIGHT = { upright: 480, sideways: 300 };
 
 type Props = ExerciseProps & { cells: Cell[]; mode: TypingMode; onAgain: (misses: Cell[]) => void };
 
@@ -87,6 +87,7 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
         onChange={setText}
         onSubmit={proceed}
       />
+      {sideways && explaining && <TypingLesson cell={cell} verdict={verdict} />}
       {!verdict && (tooLong || (nudged && text.trim() === "")) && (
         <Text role="alert" size="caption" tone="muted" centred>
           {tooLong ? strings.tooLong(LONGEST_ANSWER) : strings.typing.empty}
@@ -103,7 +104,7 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
       progress={answers.length / queue.length}
       column={!sideways}
       phase={position + answers.length}
-      onRoom={(height) => setCramped(height < ROOMY_HEIGHT)}
+      onRoom={(height) => setCramped(height < LEAST_HEIGHT[sideways ? "sideways" : "upright"])}
       companion={sideways && question}
       footer={
         <ActionCard

@@ -1,10 +1,9 @@
 import { useNavigation } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { Modal, ScrollView, StyleSheet } from "react-native";
-
-import { GUTTER } from "@/constants/layout";
+import { Modal } from "react-native";
 
 import { Box } from "./Box";
+import { Middle } from "./Middle";
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
@@ -21,19 +20,8 @@ export function Dialog({ label, onClose, children }: Props): ReactNode {
       supportedOrientations={["portrait", "landscape"]}
     >
       <Box grow fill="scrim">
-        <ScrollView contentContainerStyle={styles.middle}>{children}</ScrollView>
+        <Middle>{children}</Middle>
       </Box>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: {
-    flexGrow: 1,
-    justifyContent: "center",
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 440,
-    padding: GUTTER,
-  },
-});

@@ -12,6 +12,7 @@ type GridProps = { columns: number; gap?: number; children: ReactNode };
 /** Equal cells in rows. Large text halves the number of columns. */
 export function Grid({ columns, gap = GAP, children }: GridProps): ReactNode {
   const count = useLayout().largeText ? Math.ceil(columns / 2) : columns;
+  if (count === 1) return <Box gap={gap}>{children}</Box>;
   return (
     <Box gap={gap}>
       {chunk(Children.toArray(children), count).map((cells, line) => (

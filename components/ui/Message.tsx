@@ -3,22 +3,29 @@ import { StyleSheet } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 
 import { Box, Card } from "./Box";
 import { Disc } from "./Disc";
+import { Hero } from "./Hero";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-type Props = { icon: IconName; title: string; text: string; children?: ReactNode };
+type Props = { icon: IconName; title: string; text: string; hero?: boolean; children?: ReactNode };
 
 /** A card for a moment with nothing to list: it says why, and its children say what to do next. */
-export function Message({ icon, title, text, children }: Props): ReactNode {
+export function Message({ icon, title, text, hero, children }: Props): ReactNode {
+  const { roomy, short } = useLayout();
+  const Frame = hero ? Hero : Card;
+  const grand = hero && roomy;
+  const plainSize = short ? 56 : 72;
+  const size = grand ? 128 : plainSize;
   return (
-    <Card centred style={styles.card}>
-      <Disc size={72} fill="accentWash">
-        <Icon name={icon} size={36} />
+    <Frame centred style={!short && styles.card}>
+      <Disc size={size} fill="accentWash">
+        <Icon name={icon} size={size / 2} />
       </Disc>
-      <Text role="heading" aria-level={2} size="heading" strong centred>
+      <Text role="heading" aria-level={2} size={grand ? "display" : "heading"} strong centred>
         {title}
       </Text>
       <Text tone="muted" centred style={styles.measure}>
@@ -29,7 +36,7 @@ export function Message({ icon, title, text, children }: Props): ReactNode {
           {children}
         </Box>
       )}
-    </Card>
+    </Frame>
   );
 }
 

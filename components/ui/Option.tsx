@@ -62,13 +62,13 @@ type Props = {
 };
 
 export function Option({ index, text, lang, state, radio, disabled, onChoose }: Props): ReactNode {
-  const { short } = useLayout();
+  const { short, roomy } = useLayout();
   return (
     <Touchable
       row
       gap={GAP}
       accessibilityLanguage={lang}
-      style={joinStyles(styles, "option", { tight: short })}
+      style={joinStyles(styles, "option", { tight: short, roomy })}
       {...OPTION_LOOKS[state]}
       {...(radio ? { role: "radio", "aria-checked": state === "chosen" } : { keepsFocus: true })}
       disabled={disabled}
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   tight: { minHeight: 44, paddingHorizontal: 12, paddingVertical: 5 },
+  roomy: { flexGrow: 1, minHeight: 76 },
   text: { flex: 1 },
   key: { flexShrink: 0, minWidth: 10 },
 });

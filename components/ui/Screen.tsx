@@ -12,9 +12,6 @@ import { Header, type HeaderProps } from "./Header";
 import { joinStyles } from "./joinStyles";
 import { TapShield } from "./TapShield";
 
-/** On a large screen an exercise stops at this height, so its buttons stay near its question. */
-const EXERCISE_HEIGHT = 780;
-
 export type ScreenProps = HeaderProps & {
   children: ReactNode;
   /** Stays in view above the content, or at the top of the first pane. */
@@ -25,8 +22,8 @@ export type ScreenProps = HeaderProps & {
   footer?: ReactNode;
   /** One column of reading width, rather than the whole page. */
   column?: boolean;
-  /** The content is too little to spread over a tall screen, as a column's always is. */
-  brief?: boolean;
+  /** Keeps the content and its buttons together in the middle of a large screen, as any column is. */
+  stage?: "low" | "high";
   /** The content is a list that scrolls by itself. */
   fixed?: boolean;
   /** When this changes, taps are ignored for a moment: the second half of a double tap. */
@@ -44,7 +41,7 @@ export function Screen({
   companion,
   footer,
   column,
-  brief = column,
+  stage = column ? "high" : undefined,
   fixed,
   phase,
   page,
@@ -53,7 +50,7 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const { wide, short, largeText } = useLayout();
+  const { roomy, short, largeText } = useLayout();
   const clearance = useClearance();
   const focusable = useScreenFocus();
   const measure = joinStyles(styles, "measure", column ? "column" : "page");
@@ -89,16 +86,30 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Box
           grow
-          style={wide && brief && styles.exercise}
+
           onLayout={onRoom && (({ nativeEvent }) => onRoom(nativeEvent.layout.height))}
         >
           <Box style={[measure, styles.header]}>
             <Header {...header} />
             {!companion && !largeText && pinned}
           </Box>
-          <Box grow style={Boolean(companion) && [styles.panes, styles.page]}>
+          <Box
+            grow
+            style={[
+              Boolean(companion) && [styles.panes, styles.page],
+              roomy && stage && styles[stage],
+            ]}
+          >
             {companion && (
-              <Box grow gap={8} style={styles.firstPane}>
+              <Box
+                grow
+                gap={GAP}
+                style={joinStyles(
+                  styles,
+                  "firstPane",
+                  Boolean(footer) && (short ? "tightLevel" : "level")
+                )}
+              >
                 {pinned}
                 <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={scrolled}>
                   {companion}
@@ -119,7 +130,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  exercise: { maxHeight: EXERCISE_HEIGHT },
+  low: { maxHeight: 560, marginVertical: "auto" },
+  high: { maxHeight: 740, marginVertical: "auto" },
   // However long the feedback, a little of the question stays in sight.
   glimpsed: { minHeight: 64 },
   measure: { width: "100%", alignSelf: "center", paddingHorizontal: GUTTER },
@@ -129,4 +141,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: GAP },
   panes: { flexDirection: "row", width: "100%", alignSelf: "center" },
   firstPane: { marginLeft: GUTTER },
+  // The first pane then ends where the action card does.
+  level: { marginBottom: GAP },
+  tightLevel: { marginBottom: 4 },
 });

@@ -6,11 +6,10 @@ import type { ExerciseProps } from "@/types/exercise";
 
 import { ActionCard } from "./ActionCard";
 import { Button, ButtonRow } from "./Button";
-import type { HeaderProps } from "./Header";
-import { Screen } from "./Screen";
+import { Screen, type ScreenProps } from "./Screen";
 
 type Props = ExerciseProps &
-  Pick<HeaderProps, "title" | "closeTo"> & {
+  Pick<ScreenProps, "title" | "closeTo" | "stage"> & {
     result: ReactNode;
     /** The quieter of the two ways on. */
     other?: { label: string; onPress: () => void };
@@ -21,6 +20,7 @@ type Props = ExerciseProps &
 export function Summary({
   title,
   closeTo,
+  stage = "high",
   result,
   other,
   onFinish,
@@ -33,6 +33,7 @@ export function Summary({
     <Screen
       title={title}
       closeTo={closeTo}
+      stage={stage}
       phase="summary"
       companion={wide && result}
       footer={

@@ -4,33 +4,24 @@ import { type ReactNode, useState } from "react";
 
 import { Box } from "@/components/ui/Box";
 import { Button, TextButton } from "@/components/ui/Button";
+import { CheckTile } from "@/components/ui/CheckTile";
+import { Grid } from "@/components/ui/Grid";
 import { Panes } from "@/components/ui/Grid";
 import { Section } from "@/components/ui/Group";
-import { Chip } from "@/components/ui/Pill";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
 import { TENSE_NAMES, TENSES, TYPING_MODES } from "@/constants/conjugation";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { glossOf } from "@/course/verbs";
 import { cellsOf, EVERY_FORM, VERBS } from "@/course/verbs";
 import { useTypingChoice } from "@/hooks/useTypingChoice";
-import type { Language } from "@/types/content";
 import type { TypingChoice } from "@/types/progress";
 
-function Toggle({
-  on,
-  ...chip
-}: {
-  label: string;
-  lang?: Language;
-  on: boolean;
-  onPress: () => void;
-}): ReactNode {
-  return <Chip role="checkbox" aria-checked={on} on={on} icon={on ? "check" : "add"} {...chip} />;
-}
-
 export function ChooseForms(): ReactNode {
-  const { strings } = usePreferences();
+  const { strings, language } = usePreferences();
+  const { narrow, roomy } = useLayout();
   const { verbs, typing } = strings;
   const router = useRouter();
   const [saved, remember] = useTypingChoice();
@@ -45,33 +36,34 @@ export function ChooseForms(): ReactNode {
 
   return (
     <Screen title={verbs.chooseTitle} backTo="/learn/verbs" aside={verbs.formCount(count)}>
-      <Panes>
-        <Section
-          label={strings.places.verbs}
-          aside={
-            <TextButton
-              label={everyVerb ? verbs.clearAll : verbs.selectAll}
-              onPress={() => change({ verbIds: everyVerb ? [] : EVERY_FORM.verbIds })}
+      <Section
+        label={strings.places.verbs}
+        aside={
+          <TextButton
+            label={everyVerb ? verbs.clearAll : verbs.selectAll}
+            onPress={() => change({ verbIds: everyVerb ? [] : EVERY_FORM.verbIds })}
+          />
+        }
+      >
+        <Grid columns={narrow ? 2 : 3} gap={8}>
+          {VERBS.map((verb) => (
+            <CheckTile
+              key={verb.id}
+              label={verb.infinitive}
+              lang="es"
+              detail={roomy ? glossOf(verb, language) : undefined}
+              on={choice.verbIds.includes(verb.id)}
+              onPress={() => change({ verbIds: xor(choice.verbIds, [verb.id]) })}
             />
-          }
-        >
-          <Box wrap gap={8}>
-            {VERBS.map(({ id, infinitive }) => (
-              <Toggle
-                key={id}
-                label={infinitive}
-                lang="es"
-                on={choice.verbIds.includes(id)}
-                onPress={() => change({ verbIds: xor(choice.verbIds, [id]) })}
-              />
-            ))}
-          </Box>
-        </Section>
-        <>
-          <Section label={verbs.tensesAndPersons}>
-            <Box wrap gap={8}>
+          ))}
+        </Grid>
+      </Section>
+      <Panes>
+        <Section label={verbs.tensesAndPersons}>
+          <Box gap={8}>
+            <Grid columns={2} gap={8}>
               {TENSES.map((tense) => (
-                <Toggle
+                <CheckTile
                   key={tense}
                   label={TENSE_NAMES[tense]}
                   lang="es"
@@ -79,13 +71,15 @@ export function ChooseForms(): ReactNode {
                   onPress={() => change({ tenses: xor(choice.tenses, [tense]) })}
                 />
               ))}
-              <Toggle
-                label={verbs.includeVosotros}
-                on={choice.vosotros}
-                onPress={() => change({ vosotros: !choice.vosotros })}
-              />
-            </Box>
-          </Section>
+            </Grid>
+            <CheckTile
+              label={verbs.includeVosotros}
+              on={choice.vosotros}
+              onPress={() => change({ vosotros: !choice.vosotros })}
+            />
+          </Box>
+        </Section>
+        <>
           <Section label={typing.mode}>
             <Segments
               label={typing.mode}

@@ -30,7 +30,7 @@ type Props = { cells: Cell[]; forms: Table<FormRecord> };
 /** A verb's 24 forms in miniature, a row for each tense. */
 export function MasteryDots({ cells, forms }: Props): ReactNode {
   const { strings } = usePreferences();
-  const label = strings.verbs.masteredOf(cellsAt("mastered", cells, forms).length, cells.length);
+  const label = strings.masteredOf(cellsAt("mastered", cells, forms).length, cells.length);
   return (
     <Box wrap gap={2} accessible role="img" aria-label={label} style={styles.dots}>
       {cells.map(({ id }) => (

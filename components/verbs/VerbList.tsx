@@ -47,7 +47,7 @@ export function VerbList(): ReactNode {
     <Screen
       title={strings.places.verbs}
       backTo="/learn"
-      aside={strings.verbs.masteredOf(cellsAt("mastered", CELLS, forms).length, CELLS.length)}
+      aside={strings.masteredOf(cellsAt("mastered", CELLS, forms).length, CELLS.length)}
     >
       <Panes>
         <>

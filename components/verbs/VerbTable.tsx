@@ -4,12 +4,13 @@ import { StyleSheet } from "react-native";
 import { SoundHint } from "@/components/audio/SoundHint";
 import { Box } from "@/components/ui/Box";
 import { Button, ButtonRow } from "@/components/ui/Button";
-import { Group } from "@/components/ui/Group";
+import { Group, SplitGroup } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
 import { Explanation, Sentence } from "@/components/ui/Marked";
 import { Span, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { PERSON_LABELS } from "@/constants/conjugation";
+import { GAP } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { clipOf } from "@/course/clips";
@@ -19,9 +20,10 @@ import type { Tense, Verb } from "@/types/content";
 
 export function VerbHeading({ verb }: { verb: Verb }): ReactNode {
   const { strings, language } = usePreferences();
+  const { sideways } = useLayout();
   return (
-    <Box>
-      <Text role="heading" aria-level={2} size="hero" strong lang="es">
+    <Box wrap={sideways} gap={sideways ? GAP : 0}>
+      <Text role="heading" aria-level={2} size={sideways ? "display" : "hero"} strong lang="es">
         {verb.infinitive}
       </Text>
       <Text tone="muted">
@@ -31,16 +33,17 @@ export function VerbHeading({ verb }: { verb: Verb }): ReactNode {
   );
 }
 
-/** `action` stands beside Play all. */
-export function VerbTable({
-  verb,
-  tense,
-  action,
-}: {
+type Props = {
   verb: Verb;
   tense: Tense;
+  /** Sets the plural beside the singular. */
+  split?: boolean;
+  /** Stands beside Play all. */
   action?: ReactNode;
-}): ReactNode {
+};
+
+export function VerbTable({ verb, tense, split, action }: Props): ReactNode {
+  const Rows = split ? SplitGroup : Group;
   const { strings, language } = usePreferences();
   const { narrow, largeText } = useLayout();
   const cells = cellsOf({ verbIds: [verb.id], tenses: [tense] });
@@ -48,7 +51,7 @@ export function VerbTable({
 
   return (
     <>
-      <Group>
+      <Rows>
         {cells.map(({ id, person, form, irregularPart }, index) => {
           const speaking = playlist.current === index;
           return (
@@ -78,7 +81,7 @@ export function VerbTable({
             </Touchable>
           );
         })}
-      </Group>
+      </Rows>
       <Explanation style={styles.pattern}>{verb.patterns[tense][language]}</Explanation>
       <ButtonRow>
         <Button

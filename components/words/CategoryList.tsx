@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit/array/compact";
 import { useIsFocused, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -14,6 +15,8 @@ import { useAfterRest } from "@/hooks/useAfterRest";
 import { useProgress } from "@/hooks/useProgress";
 import { isMastered } from "@/rules/scheduling";
 import type { Word } from "@/types/content";
+
+const NO_BREAK = "\u00A0";
 
 export function CategoryList(): ReactNode {
   const { strings, language } = usePreferences();
@@ -36,7 +39,9 @@ export function CategoryList(): ReactNode {
       <Row
         key={id}
         title={title}
-        detail={details.filter(Boolean).join(" · ")}
+        detail={compact(details)
+          .map((detail) => detail.replaceAll(" ", NO_BREAK))
+          .join(`${NO_BREAK}· `)}
         emblem={<Icon name={emblem} />}
         onPress={() => router.navigate(`/learn/vocabulary/${id}`)}
       />

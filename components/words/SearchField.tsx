@@ -17,14 +17,15 @@ type Props = { onFocus: () => void };
 
 function Query({ onFocus }: Props): ReactNode {
   const { strings } = usePreferences();
-  const { largeText } = useLayout();
+  const { narrow, largeText } = useLayout();
+  const size = narrow ? "body" : "title";
   const { query, setQuery } = useSearch();
   return (
     <TextField
       role="searchbox"
       aria-label={strings.words.search}
       placeholder={strings.words.searchHint}
-      size={largeText ? "caption" : "title"}
+      size={largeText ? "caption" : size}
       value={query}
       maxLength={LONGEST_QUERY}
       enterKeyHint="search"

@@ -42,42 +42,49 @@ export function WordKind({ word }: { word: Word }): ReactNode {
   );
 }
 
-/** Everything that the course says about a word, on one card. */
-export function WordEntry({ word, autoplay }: { word: Word; autoplay?: boolean }): ReactNode {
+type Props = { word: Word; autoplay?: boolean; split?: boolean };
+
+/** Everything that the course says about a word, on one card. `split` sets it in two columns. */
+export function WordEntry({ word, autoplay, split }: Props): ReactNode {
   const { strings, language } = usePreferences();
   return (
-    <Card gap={16}>
-      <Box centred gap={2}>
-        <Headword word={word} centred />
-        <WordKind word={word} />
-        <Text size="title" lang="en" centred>
-          {word.glossEn}
-        </Text>
-      </Box>
-      <Box row centred gap={GAP}>
-        <PlayButtons clip={clipOf.word(word)} text={word.headword} autoplay={autoplay} />
-      </Box>
-      <Hairline />
-      <Box gap={4}>
-        <Label>{strings.words.definition}</Label>
-        <Text lang="es">{word.definitionEs}</Text>
-      </Box>
-      <Box gap={8}>
-        <Label>{strings.examples}</Label>
-        {word.examples.map((example, index) => (
-          <Example key={index} example={example} />
-        ))}
-      </Box>
-      {word.note && (
-        <Box fill="page" gap={10} style={styles.note}>
-          <Icon name="info" size={20} />
-          <Explanation>{word.note[language]}</Explanation>
+    <Card row={split} gap={16}>
+      <Box grow={split} gap={16}>
+        <Box centred gap={2}>
+          <Headword word={word} centred />
+          <WordKind word={word} />
+          <Text size="title" lang="en" centred>
+            {word.glossEn}
+          </Text>
         </Box>
-      )}
+        <Box row centred gap={GAP}>
+          <PlayButtons clip={clipOf.word(word)} text={word.headword} autoplay={autoplay} />
+        </Box>
+      </Box>
+      {!split && <Hairline />}
+      <Box gap={split ? 8 : 16} style={split && styles.meaning}>
+        <Box gap={4}>
+          <Label>{strings.words.definition}</Label>
+          <Text lang="es">{word.definitionEs}</Text>
+        </Box>
+        <Box gap={8}>
+          <Label>{strings.examples}</Label>
+          {word.examples.map((example, index) => (
+            <Example key={index} example={example} />
+          ))}
+        </Box>
+        {word.note && (
+          <Box fill="page" gap={10} style={styles.note}>
+            <Icon name="info" size={20} />
+            <Explanation>{word.note[language]}</Explanation>
+          </Box>
+        )}
+      </Box>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  meaning: { flex: 2 },
   note: { flexDirection: "row", borderRadius: RADIUS.tile, padding: GAP },
 });

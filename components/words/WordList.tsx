@@ -4,11 +4,10 @@ import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
-import { usePreferences } from "@/contexts/PreferencesContext";
 import { useClearance } from "@/hooks/useClearance";
 import type { Word } from "@/types/content";
 
-import { rowHeight, WordRow } from "./WordRow";
+import { useRowHeight, WordRow } from "./WordRow";
 
 /** More rows than any screen shows at once. */
 const SCREENFUL = 30;
@@ -20,8 +19,7 @@ const PHONE_KEYBOARD = {
 type Props = { words: Word[]; selected?: Word; onOpen: (word: Word) => void };
 
 export function WordList({ words, selected, onOpen }: Props): ReactNode {
-  const { language } = usePreferences();
-  const { textScale, largeText } = useLayout();
+  const { largeText } = useLayout();
   const clearance = useClearance();
   const list = useRef<LegendListRef>(null);
   const previous = useRef(words);
@@ -29,7 +27,7 @@ export function WordList({ words, selected, onOpen }: Props): ReactNode {
   const whole = useDeferredValue(true, false);
 
   // Rows are all of one height, unless large text has to wrap.
-  const estimate = rowHeight(language, textScale);
+  const estimate = useRowHeight();
   const height = largeText ? undefined : estimate;
 
   // New results start from the best match.

@@ -8,7 +8,8 @@ import { Later } from "@/components/ui/Later";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/layout";
-import { TYPE_SCALE } from "@/constants/typeScale";
+import { type TextSize, TYPE_SCALE } from "@/constants/typeScale";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useSearch } from "@/contexts/SearchContext";
 import { clipOf } from "@/course/clips";
@@ -17,11 +18,18 @@ import type { Language, Word } from "@/types/content";
 
 const PADDING = 10;
 
-/** A gloss fits one line; a Spanish definition needs two. */
-const MEANINGS = { en: { size: "small", lines: 1 }, es: { size: "caption", lines: 2 } } as const;
+/** A gloss fits one line. A Spanish definition needs two, or three on a small phone. */
+function useMeaningType(): { size: TextSize; lines: number } {
+  const { language } = usePreferences();
+  const { narrow } = useLayout();
+  return language === "en"
+    ? { size: "small", lines: 1 }
+    : { size: "caption", lines: narrow ? 3 : 2 };
+}
 
-export function rowHeight(language: Language, textScale: number): number {
-  const { size, lines } = MEANINGS[language];
+export function useRowHeight(): number {
+  const { textScale } = useLayout();
+  const { size, lines } = useMeaningType();
   const text = TYPE_SCALE.body.lineHeight + lines * TYPE_SCALE[size].lineHeight;
   return Math.ceil(text * textScale) + 2 * PADDING + 1;
 }
@@ -46,7 +54,7 @@ type Props = {
 };
 
 export function WordRow({ word, index, height, selected, last, onOpen }: Props): ReactNode {
-  const { size, lines } = MEANINGS[usePreferences().language];
+  const { size, lines } = useMeaningType();
 
   return (
     <Box
@@ -88,5 +96,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  words: { paddingHorizontal: 16, paddingVertical: PADDING },
+  words: { paddingLeft: 16, paddingRight: 4, paddingVertical: PADDING },
 });

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { RADIUS } from "@/constants/layout";
+import type { Language } from "@/types/content";
+
+import { Box } from "./Box";
+import { Icon } from "./Icon";
+import { OPTION_LOOKS } from "./Option";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Props = { label: string; lang?: Language; detail?: string; on: boolean; onPress: () => void };
+
+export function CheckTile({ label, lang, detail, on, onPress }: Props): ReactNode {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={on}
+      accessibilityLanguage={lang}
+      row
+      {...OPTION_LOOKS[on ? "chosen" : "plain"]}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Box grow>
+        <Text size={detail ? "body" : "small"} lang={lang}>
+          {label}
+        </Text>
+        {detail && <Text size="caption">{detail}</Text>}
+      </Box>
+      <Icon name={on ? "check" : "add"} size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, borderWidth: 1, borderRadius: RADIUS.tile, padding: 9 },
+});
