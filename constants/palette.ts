@@ -1,3 +1,5 @@
+const medals = { gold: "#E0B445", silver: "#B8BDC4", bronze: "#CD8B58", onMedal: "#1C1917" };
+
 const light = {
   page: "#EAE6DB",
   card: "#F2F0E7",
@@ -15,9 +17,7 @@ const light = {
   correctWash: "#D3DFD0",
   almostWash: "#E2D3B2",
   incorrectWash: "#EBD6D2",
-  gold: "#966F00",
-  silver: "#6B7078",
-  bronze: "#96562A",
+  ...medals,
   scrim: "#1C191799",
 };
 
@@ -40,9 +40,7 @@ const dark: Palette = {
   correctWash: "#2F3D31",
   almostWash: "#4F412A",
   incorrectWash: "#472E31",
-  gold: "#E0B445",
-  silver: "#B8BDC4",
-  bronze: "#CD8B58",
+  ...medals,
   scrim: "#000000B3",
 };
 

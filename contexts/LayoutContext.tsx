@@ -27,6 +27,7 @@ export function LayoutProvider({ children }: { children: ReactNode }): ReactNode
     wide,
     rail: width / textScale >= BREAKPOINTS.rail,
     short,
+    tall: height / textScale >= BREAKPOINTS.tall,
     // A phone on its side has width to spare and no height.
     sideways: wide && short,
     roomy: wide && !short,

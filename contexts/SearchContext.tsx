@@ -1,4 +1,11 @@
-import { createContext, type ReactNode, useDeferredValue, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 
 import { searchWords } from "@/course/search";
 import { fold } from "@/rules/text";
@@ -14,8 +21,10 @@ type Search = {
   words: Word[];
 };
 
+type Settled = { words: Word[]; newestAt: (index: number) => Word | undefined };
+
 const SearchContext = createContext<Search | undefined>(undefined);
-const SettledContext = createContext<Word[] | undefined>(undefined);
+const SettledContext = createContext<Settled | undefined>(undefined);
 
 /** `listed` stands while the field is empty. A search always covers every word. */
 export function SearchProvider({
@@ -29,7 +38,14 @@ export function SearchProvider({
   const [query, setQuery] = useState("");
   const searching = fold(query) !== "";
   const words = searching ? searchWords(vocabulary.words, query) : listed;
-  const settled = useDeferredValue(words);
+  const newest = useRef(words);
+  useLayoutEffect(() => {
+    newest.current = words;
+  }, [words]);
+  const settled: Settled = {
+    words: useDeferredValue(words),
+    newestAt: (index) => newest.current.at(index),
+  };
   return (
     <SearchContext value={{ query, setQuery, searching, words }}>
       <SettledContext value={settled}>{children}</SettledContext>
@@ -43,6 +59,6 @@ export function useSearch(): Search {
 }
 
 /** The same results a frame later, for whatever is slow to redraw. */
-export function useSettledWords(): Word[] {
+export function useSettledSearch(): Settled {
   return useProvided(SettledContext, "SearchProvider");
 }

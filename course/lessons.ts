@@ -8,6 +8,10 @@ import type { ReviewCard, Table } from "@/types/progress";
 export const LESSONS = lessons as Lesson[];
 export const UNITS = units as Unit[];
 
+export function lessonsOf(unit: Unit): Lesson[] {
+  return LESSONS.filter(({ unitId }) => unitId === unit.id);
+}
+
 /** Every word is taught once, so the lessons list them all without loading the vocabulary. */
 export const WORD_IDS = LESSONS.flatMap(wordIdsOf);
 

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatRelative } from "date-fns/formatRelative";
 import { enGB } from "date-fns/locale/en-GB";
@@ -15,10 +16,15 @@ export type Dates = {
 };
 
 export function useDates(): Dates {
-  const locale = usePreferences().language === "es" ? es : enGB;
+  const { language, strings } = usePreferences();
+  const locale = language === "es" ? es : enGB;
+  const date = (moment: Moment): string => format(moment, "d MMM y", { locale });
   return {
     day: (moment) => format(moment, "d MMM", { locale }),
-    date: (moment) => format(moment, "d MMM y", { locale }),
-    when: (moment, now) => formatRelative(moment, now, { locale }),
+    date,
+    when: (moment, now) =>
+      differenceInCalendarDays(moment, now) < 7
+        ? formatRelative(moment, now, { locale })
+        : strings.onDate(date(moment)),
   };
 }

@@ -77,6 +77,12 @@
       [data-layer="hidden"] {
         content-visibility: hidden;
       }
+      @supports not (content-visibility: hidden) {
+        #root [aria-hidden="true"][style*="display: none"],
+        [data-layer="hidden"] {
+          visibility: hidden;
+        }
+      }
       @media (prefers-reduced-motion: no-preference) {
         [data-appear="fade"] {
           animation: fade 200ms;

@@ -1,9 +1,9 @@
-export const TOP_LEVEL = 20;
+const TOP_LEVEL = 20;
 
 const RANKS = ["beginner", "intermediate", "advanced", "expert"] as const;
 export type Rank = (typeof RANKS)[number];
 
-export function pointsForLevel(level: number): number {
+function pointsForLevel(level: number): number {
   return 50 * level * (level - 1);
 }
 

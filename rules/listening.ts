@@ -52,7 +52,7 @@ export function markAttempt(
   return {
     attempt,
     score,
-    newBest: byEar && score > (record?.best ?? -1),
+    newBest: byEar && record?.best !== undefined && score > record.best,
     examPassed: byEar && examConditions && score === questions.length,
   };
 }
@@ -60,10 +60,10 @@ export function markAttempt(
 export function submitAttempt(exercise: ListeningExercise, attempt: Attempt): Activity {
   return ({ listening }, now) => {
     const before = listening[exercise.id];
-    const { score, newBest, examPassed } = markAttempt(exercise, attempt, before, now);
+    const { score, examPassed } = markAttempt(exercise, attempt, before, now);
     const total = exercise.questions.length;
     const record: ListeningRecord = {
-      best: newBest ? score : before?.best,
+      best: attempt.readTranscript ? before?.best : Math.max(score, before?.best ?? 0),
       total,
       examPassed: examPassed || Boolean(before?.examPassed),
       lastAttemptDate: dateKey(now),

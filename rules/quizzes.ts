@@ -2,13 +2,13 @@ import type { Lesson, Vocabulary, Word } from "@/types/content";
 import type { DateKey } from "@/types/progress";
 
 import type { Activity } from "./activity";
+import { dayNumber } from "./calendar";
 import { deletions } from "./changes";
 import type { DeckCard } from "./deck";
 import { wordIdsOf } from "./lessons";
 import { POINTS } from "./points";
 import { makeQuestion, type Question, type QuestionType, questionTypesFor } from "./questions";
 import { deal, type Random, seededRandom, shuffle } from "./random";
-import { dayNumber } from "./words";
 
 export const QUIZ_LENGTH = 10;
 export const FEWEST_SMART_CARDS = 4;
@@ -17,7 +17,7 @@ const DAILY_QUIZZES_KEPT = 7;
 const TYPE_MIX: QuestionType[] = ["match", "complete", "recall", "complete", "wordType"];
 
 /** Asks the first ten words. Fewer are asked in more than one way, and random ones fill any gap. */
-export function quizOn(vocabulary: Vocabulary, words: Word[], random: Random): Question[] {
+function quizOn(vocabulary: Vocabulary, words: Word[], random: Random): Question[] {
   const questions: Question[] = [];
   const ask = (candidates: Iterable<Word>): void => {
     for (const word of candidates) {

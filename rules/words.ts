@@ -1,5 +1,3 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-
 import type { Language, Vocabulary, Word } from "@/types/content";
 
 import { fold } from "./text";
@@ -27,10 +25,6 @@ export function withoutLead(text: string): string {
 export function sensesOf({ glossEn }: Word): string[] {
   const senses = glossEn.replace(/\(.*?\)/g, "").split(/[,;]/);
   return senses.map((sense) => withoutLead(fold(sense)));
-}
-
-export function dayNumber(now: Date): number {
-  return differenceInCalendarDays(now, new Date(2024, 0, 1));
 }
 
 /** Each category is spread evenly over the whole cycle, so that no topic runs for days. */

@@ -9,7 +9,6 @@ declare module "react-native" {
   interface ViewProps {
     lang?: string;
     dataSet?: Record<string, string>;
-
     "aria-current"?: "page" | "step" | boolean;
     onClick?: () => void;
     onKeyDown?: (event: React.KeyboardEvent) => void;

@@ -15,7 +15,7 @@ import { clipOf } from "@/course/clips";
 import { usePlaylist } from "@/hooks/usePlaylist";
 import { useProgress } from "@/hooks/useProgress";
 import { useRecord } from "@/hooks/useRecord";
-import { finishDialogue } from "@/rules/study";
+import { finishDialogue } from "@/rules/dialogues";
 import type { Dialogue } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
 
@@ -73,6 +73,7 @@ export function DialoguePage({
       <ButtonRow>
         <Button look="onPage" label={strings.dialogues.takePart} onPress={onRolePlay} />
         <Button
+          look={wide ? "onPage" : "primary"}
           label={finishLabel}
           onPress={() => {
             complete();
@@ -88,7 +89,9 @@ export function DialoguePage({
     <Screen
       title={titleOf(dialogue)}
       backTo="/learn/dialogues"
-      aside={<TextButton icon="masks" label={strings.dialogues.rolePlay} onPress={onRolePlay} />}
+      aside={
+        !wide && <TextButton icon="masks" label={strings.dialogues.rolePlay} onPress={onRolePlay} />
+      }
       scrollRef={scroller}
       companion={
         wide && (

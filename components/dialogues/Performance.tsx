@@ -16,7 +16,7 @@ import { useCountdown } from "@/hooks/useCountdown";
 import { useGameClock } from "@/hooks/useGameClock";
 import { useKeys } from "@/hooks/useKeys";
 import { useSound } from "@/hooks/useSound";
-import { speakingMilliseconds } from "@/rules/study";
+import { speakingMilliseconds } from "@/rules/dialogues";
 import type { Dialogue, DialogueLine } from "@/types/content";
 
 import { Bubble } from "./Bubble";

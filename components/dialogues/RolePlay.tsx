@@ -10,7 +10,7 @@ import { Summary } from "@/components/ui/Summary";
 import { Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useRecord } from "@/hooks/useRecord";
-import { finishDialogue } from "@/rules/study";
+import { castOf, finishDialogue } from "@/rules/dialogues";
 import type { Dialogue } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
 
@@ -34,12 +34,12 @@ export function RolePlay({
         <Scene dialogue={dialogue} />
         <Section label={dialogues.pickPart}>
           <Group>
-            {dialogue.speakers.map((speaker, index) => (
+            {castOf(dialogue, language).map(({ speaker, role }) => (
               <Row
                 key={speaker}
                 title={speaker}
                 lang="es"
-                detail={upperFirst(dialogue.roles[index][language])}
+                detail={role && upperFirst(role)}
                 emblem={<Icon name="voice" />}
                 onPress={() => setStage({ part: speaker })}
               />
@@ -65,6 +65,7 @@ export function RolePlay({
   const otherPart = dialogue.speakers.find((speaker) => speaker !== part);
   return (
     <Summary
+      stage="low"
       {...header}
       {...finish}
       other={{ label: dialogues.otherPart, onPress: () => setStage({ part: otherPart }) }}

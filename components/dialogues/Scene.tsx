@@ -7,6 +7,7 @@ import { Example } from "@/components/ui/Marked";
 import { Span, Text } from "@/components/ui/Text";
 import { DIALOGUE_EMBLEMS } from "@/constants/emblems";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { castOf } from "@/rules/dialogues";
 import type { Dialogue } from "@/types/content";
 
 export function Scene({ dialogue }: { dialogue: Dialogue }): ReactNode {
@@ -16,12 +17,12 @@ export function Scene({ dialogue }: { dialogue: Dialogue }): ReactNode {
       <Icon name={DIALOGUE_EMBLEMS[dialogue.id]} size={32} />
       <Box grow gap={2}>
         <Text italic>{dialogue.setting[language]}</Text>
-        {dialogue.speakers.map((speaker, index) => (
+        {castOf(dialogue, language).map(({ speaker, role }) => (
           <Text key={speaker} size="caption" tone="muted">
             <Span strong lang="es">
               {speaker}
             </Span>
-            {`, ${dialogue.roles[index][language]}`}
+            {role && `, ${role}`}
           </Text>
         ))}
       </Box>

@@ -6,7 +6,7 @@ import { Box } from "@/components/ui/Box";
 import { TextButton } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { GAP, GUTTER } from "@/constants/layout";
+import { GAP, GUTTER, MAXIMUM_WIDTH } from "@/constants/layout";
 import { useChannel } from "@/contexts/AudioContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useSnapshot, useStore } from "@/contexts/ProgressContext";
@@ -79,6 +79,12 @@ export function Notices({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+  strip: {
+    width: "100%",
+    maxWidth: MAXIMUM_WIDTH.column,
+    alignSelf: "center",
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
   text: { flex: 1 },
 });

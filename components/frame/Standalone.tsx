@@ -1,6 +1,6 @@
 import { type ErrorBoundaryProps, router } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { Box } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
@@ -30,6 +30,7 @@ export function OpenElsewhere(): ReactNode {
 
 export function Crash({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { strings } = usePreferences();
+  const [detailed, setDetailed] = useState(false);
 
   function goHome(): void {
     router.replace("/");
@@ -38,10 +39,18 @@ export function Crash({ error, retry }: ErrorBoundaryProps): ReactNode {
 
   return (
     <Message icon="warning" {...strings.crash}>
-      <Text size="caption" tone="muted" centred>
-        {error.message}
-      </Text>
       <Button label={strings.goHome} onPress={goHome} />
+      <Button
+        look="onCard"
+        label={strings.details}
+        aria-expanded={detailed}
+        onPress={() => setDetailed(!detailed)}
+      />
+      {detailed && (
+        <Text size="caption" tone="muted" lang="en" centred>
+          {error.message}
+        </Text>
+      )}
     </Message>
   );
 }

@@ -7,11 +7,15 @@ import { Box } from "@/components/ui/Box";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { RADIUS } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { useShownToast } from "@/contexts/ToastContext";
 import { announce } from "@/device/announce";
 
+const CLOSE_BUTTON_WIDTH = 52;
+
 export function ToastView(): ReactNode {
   const toast = useShownToast();
+  const { wide, short } = useLayout();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -20,7 +24,11 @@ export function ToastView(): ReactNode {
 
   return (
     toast && (
-      <Appear key={toast.text} spring style={[styles.anchor, { top: top + 12 }]}>
+      <Appear
+        key={toast.text}
+        spring
+        style={[styles.anchor, wide && styles.centred, { top: top + (short ? 4 : 14) }]}
+      >
         <Box row gap={8} fill="ink" style={styles.toast}>
           <Icon name={toast.icon} tone="page" size={22} />
           <Text size="small" strong tone="page">
@@ -35,15 +43,15 @@ export function ToastView(): ReactNode {
 const styles = StyleSheet.create({
   anchor: {
     position: "absolute",
-    left: 52,
-    right: 52,
-    alignItems: "center",
+    left: CLOSE_BUTTON_WIDTH,
+    right: 8,
     pointerEvents: "none",
   },
+  centred: { right: CLOSE_BUTTON_WIDTH, alignItems: "center" },
   toast: {
     maxWidth: "100%",
     borderRadius: RADIUS.sheet,
-    paddingHorizontal: 18,
+    paddingHorizontal: 14,
     paddingVertical: 12,
   },
 });

@@ -61,6 +61,7 @@ function Tile({ letter, label, spot: { left, top, width }, state, onPress }: Til
         onPress={onPress}
         style={styles.tile}
         {...OPTION_LOOKS[state]}
+        {...(state === "plain" && { outline: "hairline" })}
       >
         <Text size={width < 40 ? "heading" : "display"} strong lang="es">
           {letter}
@@ -80,7 +81,8 @@ export function LetterBoard({
   const { games } = usePreferences().strings;
   const [width, setWidth] = useState(0);
   const { word, tiles, placed } = puzzle;
-  const firstRow = tiles.length <= RACK_COLUMNS ? tiles.length : Math.ceil(tiles.length / 2);
+  const columns = Math.max(RACK_COLUMNS, Math.floor((width + RACK_GAP) / (TILE + RACK_GAP)));
+  const firstRow = tiles.length <= columns ? tiles.length : Math.ceil(tiles.length / 2);
 
   const slotSpot = (slot: number): Spot => spotIn(width, tiles.length, slot, SLOT_GAP, 0);
   const rackSpot = (tile: number): Spot =>

@@ -27,7 +27,7 @@ export function Medal({ rank, size }: { rank: number; size: keyof typeof MEDAL_T
       role="img"
       aria-label={`${rank}. ${games.medals[medal]}`}
     >
-      <Text size={MEDAL_TYPE[size]} strong tone="onFill">
+      <Text size={MEDAL_TYPE[size]} strong tone="onMedal">
         {rank}
       </Text>
     </Disc>
@@ -42,7 +42,7 @@ export function TopScores({ game, limit }: { game: Game; limit?: number }): Reac
   if (scores.length === 0) {
     return (
       <Card row>
-        <Icon name="trophy" tone="gold" size={28} />
+        <Icon name="trophy" tone="almost" size={28} />
         <Text size="small" tone="muted">
           {strings.games.noScores}
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withDelay, withTiming } from "react-native-reanimated";
 
 import { Box } from "@/components/ui/Box";
+import { joinStyles } from "@/components/ui/joinStyles";
 import { KeyHint, OPTION_LOOKS, OptionMark, type OptionState } from "@/components/ui/Option";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -25,13 +26,14 @@ import { meaningOf, withArticle } from "@/rules/words";
 import { GameFrame, type GameProps } from "./GameFrame";
 
 const KEYS: Record<Side, string[]> = { words: [..."123456"], meanings: [..."ABCDEF"] };
+const SIZES = ["title", "body", "small", "caption"] as const;
 const SIDES: Side[] = ["words", "meanings"];
 
 type TileProps = { pick: Pick; state: OptionState; shortcut: string; onPress: () => void };
 
 function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): ReactNode {
   const { language } = usePreferences();
-  const { narrow } = useLayout();
+  const { narrow, roomy } = useLayout();
   const cleared = state === "correct";
   const clearing = useAnimatedStyle(() => ({
     opacity: withDelay(FADE_MILLISECONDS, withTiming(cleared ? 0 : 1)),
@@ -39,7 +41,8 @@ function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): Re
   }));
   const spanish = side === "words";
   const definition = !spanish && language === "es";
-  const sizes = narrow ? (["small", "caption"] as const) : (["body", "small"] as const);
+  // A step down the scale for a phone, another for a small one, and another for a definition.
+  const size = SIZES[Number(!roomy) + Number(narrow) + Number(language === "es")];
 
   return (
     <Animated.View aria-hidden={cleared} style={[{ flex: definition ? 1.35 : 1 }, clearing]}>
@@ -52,12 +55,12 @@ function Tile({ pick: { side, word }, state, shortcut, onPress }: TileProps): Re
         disabled={cleared}
         keepsFocus
         onPress={onPress}
-        style={styles.tile}
+        style={joinStyles(styles, "tile", { roomy })}
         {...OPTION_LOOKS[state]}
       >
         <KeyHint>{shortcut}</KeyHint>
         <Text
-          size={sizes[language === "es" ? 1 : 0]}
+          size={size}
           strong={spanish}
           lang={spanish ? "es" : language}
           centred
@@ -155,6 +158,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 2,
   },
+  roomy: { minHeight: 84, paddingHorizontal: 14 },
   text: { flex: 1 },
   mark: { position: "absolute", top: -7, right: -6 },
 });

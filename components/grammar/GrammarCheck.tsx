@@ -8,15 +8,42 @@ import { Explanation, Sentence } from "@/components/ui/Marked";
 import { OptionMark } from "@/components/ui/Option";
 import { ScoreCard } from "@/components/ui/ScoreCard";
 import { Summary } from "@/components/ui/Summary";
+import { Text } from "@/components/ui/Text";
 import { GAP } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useRecord } from "@/hooks/useRecord";
+import { answerCheck } from "@/rules/grammar";
 import { BLANK } from "@/rules/marks";
 import { POINTS } from "@/rules/points";
 import { scoreOf } from "@/rules/quizzes";
-import { answerCheck } from "@/rules/study";
-import type { GrammarTopic } from "@/types/content";
+import type { GrammarQuestion, GrammarTopic } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
+
+function Correction({
+  question,
+  chosen,
+}: {
+  question: GrammarQuestion;
+  chosen?: number;
+}): ReactNode {
+  const { language } = usePreferences();
+  const { prompt, options, answerIndex, explanation } = question;
+  const missed = chosen !== undefined && chosen !== answerIndex;
+  return (
+    <Box gap={GAP} style={styles.answer}>
+      <OptionMark state={missed ? "incorrect" : "correct"} />
+      <Box grow gap={2}>
+        {missed && (
+          <Text size="small" tone="muted" struck lang="es">
+            {options[chosen]}
+          </Text>
+        )}
+        <Sentence>{prompt.replace(BLANK, `[${options[answerIndex]}]`)}</Sentence>
+        {missed && <Explanation>{explanation[language]}</Explanation>}
+      </Box>
+    </Box>
+  );
+}
 
 export function GrammarCheck({
   topic,
@@ -47,8 +74,9 @@ export function GrammarCheck({
     if (results.length === questions.length) onComplete?.();
   }
 
-  const summary = (results: boolean[]): ReactNode => (
+  const summary = (results: boolean[], chosen: (number | undefined)[]): ReactNode => (
     <Summary
+      stage="high"
       {...header}
       {...finish}
       other={{ label: strings.tryAgain, onPress: () => setAttempt(attempt + 1) }}
@@ -61,14 +89,8 @@ export function GrammarCheck({
       }
     >
       <Group>
-        {questions.map(({ id, prompt, options, answerIndex, explanation }, index) => (
-          <Box key={id} gap={GAP} style={styles.answer}>
-            <OptionMark state={results[index] ? "correct" : "incorrect"} />
-            <Box grow gap={2}>
-              <Sentence>{prompt.replace(BLANK, `[${options[answerIndex]}]`)}</Sentence>
-              {!results[index] && <Explanation>{explanation[language]}</Explanation>}
-            </Box>
-          </Box>
+        {questions.map((question, index) => (
+          <Correction key={question.id} question={question} chosen={chosen[index]} />
         ))}
       </Group>
     </Summary>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useRecord } from "@/hooks/useRecord";
-import { readGuide } from "@/rules/study";
+import { readGuide } from "@/rules/grammar";
 import type { Article } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
 

@@ -19,7 +19,7 @@ export function TopicPage({
     <ArticlePage
       article={topic}
       backTo="/learn/grammar"
-      aside={record && `${strings.best} ${record.best}/${record.total}`}
+      aside={record && strings.bestOf(record.best, record.total)}
       action={{ label: strings.grammar.takeCheck(topic.questions.length), onPress: onCheck }}
     />
   );

@@ -14,7 +14,8 @@ import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary, VocabularyProvider } from "@/contexts/VocabularyContext";
 import { clipOf } from "@/course/clips";
 import { useNow } from "@/hooks/useProgress";
-import { dayNumber, wordOfTheDay } from "@/rules/words";
+import { dayNumber } from "@/rules/calendar";
+import { wordOfTheDay } from "@/rules/words";
 
 function Entry({ day }: { day: number }): ReactNode {
   const { language } = usePreferences();

@@ -9,7 +9,6 @@ import { Text } from "@/components/ui/Text";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useDeck } from "@/hooks/useDeck";
-import { isMastered } from "@/rules/scheduling";
 
 /** The way into review, with how many cards are waiting. */
 export function DueCard(): ReactNode {
@@ -17,8 +16,7 @@ export function DueCard(): ReactNode {
   const { review } = strings;
   const router = useRouter();
   const { wide } = useLayout();
-  const { deck, due } = useDeck();
-  const mastered = deck.filter(({ card }) => isMastered(card)).length;
+  const { deck, due, mastered } = useDeck();
   const idleLabel = deck.length === 0 ? review.getCards : review.caughtUp;
 
   return (

@@ -36,5 +36,5 @@ export function LearnHub(): ReactNode {
 
 const styles = StyleSheet.create({
   close: { marginTop: "auto", paddingTop: 8 },
-  apart: { marginTop: "auto", paddingTop: 56 },
+  apart: { marginTop: "auto", paddingTop: 40 },
 });

@@ -4,9 +4,10 @@ import { Box } from "@/components/ui/Box";
 import { Grid, Panes } from "@/components/ui/Grid";
 import { Group, Section } from "@/components/ui/Group";
 import { PlaceRow, PlaceTile } from "@/components/ui/Places";
-import { StatusMark } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
+import { StatusMark } from "@/components/ui/StatusMark";
 import { Text } from "@/components/ui/Text";
+import { GAP, GUTTER } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useDailyQuizState } from "@/hooks/useDailyQuizState";
@@ -54,7 +55,7 @@ function Games(): ReactNode {
   const scores = useProgress("scores");
   return (
     <Section label={games.heading}>
-      <Grid columns={2}>
+      <Grid columns={2} gap={wide ? GUTTER : GAP}>
         {GAMES.map((game) => {
           const best = scores[game]?.[0];
           return (

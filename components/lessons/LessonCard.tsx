@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 
 import { Box, Card } from "@/components/ui/Box";
 import { Button, TextButton } from "@/components/ui/Button";
-import { Message } from "@/components/ui/Message";
 import { Label, Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { LESSONS } from "@/course/lessons";
@@ -28,9 +27,18 @@ export function LessonCard(): ReactNode {
 
   if (!lesson) {
     return (
-      <Message icon="flag" title={course} text={lessons.keepReviewing}>
+      <Card gap={14} style={styles.card}>
+        <Box gap={2}>
+          <Label>{course}</Label>
+          <Text role="heading" aria-level={2} size="heading" strong>
+            {lessons.endOfLine}
+          </Text>
+          <Text size="small" tone="muted">
+            {lessons.keepReviewing}
+          </Text>
+        </Box>
         <Button label={strings.review.start} onPress={review} />
-      </Message>
+      </Card>
     );
   }
   return (

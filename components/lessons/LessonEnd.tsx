@@ -27,6 +27,7 @@ function CourseEnd(): ReactNode {
   return (
     <Summary
       title={lessons.courseDone}
+      stage="high"
       closeTo="/"
       other={{ label: strings.done, onPress: leave }}
       onFinish={() => router.replace("/review")}

@@ -7,7 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { LESSONS, UNITS } from "@/course/lessons";
+import { LESSONS, lessonsOf, UNITS } from "@/course/lessons";
 import { useClearance } from "@/hooks/useClearance";
 import { useProgress } from "@/hooks/useProgress";
 import { countDone, pendingLesson } from "@/rules/lessons";
@@ -30,7 +30,7 @@ export function LessonList(): ReactNode {
       <LessonCard />
       <Group>
         {UNITS.map((unit) => {
-          const line = LESSONS.filter(({ unitId }) => unitId === unit.id);
+          const line = lessonsOf(unit);
           return (
             <Row
               key={unit.id}

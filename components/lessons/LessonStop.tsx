@@ -9,7 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { STEP_EMBLEMS } from "@/constants/emblems";
 import { GAP, RADIUS } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { LESSONS, UNITS } from "@/course/lessons";
+import { lessonsOf, UNITS } from "@/course/lessons";
 import { getById } from "@/course/lookup";
 import { countDone, statusOf, stepsDoneOf } from "@/rules/lessons";
 import type { Lesson } from "@/types/content";
@@ -25,7 +25,7 @@ export function LessonStop({ lesson, current, records }: Props): ReactNode {
   const { lessons } = strings;
   const router = useRouter();
   const unit = getById(UNITS, lesson.unitId);
-  const line = LESSONS.filter(({ unitId }) => unitId === unit.id);
+  const line = lessonsOf(unit);
   const index = line.indexOf(lesson);
   const status = statusOf(lesson, records);
   const trackAfter = (stop: Lesson): "accent" | "track" =>

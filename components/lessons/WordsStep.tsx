@@ -58,10 +58,14 @@ export function WordsStep({
       <Appear style={{ marginTop: 8 }}>
         <WordEntry word={byId[wordIds[position]]} autoplay split={sideways} />
       </Appear>
-      <Text size="caption" tone="muted" centred>
-        {strings.lessons.wordsJoinReview}
-      </Text>
-      {position === 0 && <SoundHint />}
+      {!sideways && (
+        <>
+          <Text size="caption" tone="muted" centred>
+            {strings.lessons.wordsJoinReview}
+          </Text>
+          {position === 0 && <SoundHint />}
+        </>
+      )}
     </Screen>
   );
 }

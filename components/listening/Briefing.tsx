@@ -11,8 +11,10 @@ import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import type { ListeningExercise } from "@/types/content";
 
+type Props = { exercise: ListeningExercise; audible: boolean };
+
 /** Sets the scene, in the place where the transcript will open. */
-export function Briefing({ exercise }: { exercise: ListeningExercise }): ReactNode {
+export function Briefing({ exercise, audible }: Props): ReactNode {
   const { strings, language } = usePreferences();
   const { roomy } = useLayout();
   const lines = (
@@ -20,13 +22,17 @@ export function Briefing({ exercise }: { exercise: ListeningExercise }): ReactNo
       <Text size={roomy ? "title" : "small"} tone={roomy ? "ink" : "muted"} italic centred>
         {exercise.setting[language]}
       </Text>
-      <Box row centred gap={4}>
-        <Icon name="lock" tone="muted" size={15} />
-        <Text size="caption" tone="muted">
-          {strings.listening.transcriptLocked}
-        </Text>
-      </Box>
-      <SoundHint />
+      {audible && (
+        <>
+          <Box row centred gap={4}>
+            <Icon name="lock" tone="muted" size={15} />
+            <Text size="caption" tone="muted">
+              {strings.listening.transcriptLocked}
+            </Text>
+          </Box>
+          <SoundHint />
+        </>
+      )}
     </Box>
   );
   if (!roomy) return lines;

@@ -57,7 +57,7 @@ export function ClipVerbs({ exercise }: Props): ReactNode {
               label={`${cell.form} · ${cell.verb.infinitive}`}
               lang="es"
               icon="chevronRight"
-              onPress={() => router.navigate(`/learn/verbs/${verb}?tense=${tense}`)}
+              onPress={() => router.navigate(`/verb/${verb}?tense=${tense}`)}
             />
           );
         })}

@@ -29,7 +29,7 @@ export function Listening({
   const header: HeaderProps = {
     title: titleOf(exercise),
     closeTo: "/learn/listening",
-    aside: best === undefined ? undefined : `${strings.best} ${best}/${total}`,
+    aside: best === undefined ? undefined : strings.bestOf(best, total),
   };
 
   function submit(): void {

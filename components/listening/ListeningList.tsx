@@ -81,7 +81,7 @@ export function ListeningList(): ReactNode {
         {band("full")}
         <Section label={strings.listening.examMark}>
           <Card row>
-            <Icon name="seal" tone="gold" size={32} />
+            <Icon name="seal" tone="almost" size={32} />
             <Text size="small" tone="muted">
               {strings.listening.examRules}
             </Text>

@@ -35,7 +35,7 @@ export function ListeningQuestions({
   onSubmit,
 }: Props): ReactNode {
   const { strings } = usePreferences();
-  const { wide, roomy } = useLayout();
+  const { wide, roomy, tall } = useLayout();
   const { questions } = exercise;
   const { answers, seed, readTranscript } = control.attempt;
   const unanswered = questions.findIndex(({ id }) => answers[id] === undefined);
@@ -75,6 +75,8 @@ export function ListeningQuestions({
     </Box>
   );
 
+  // On a small phone the options need the room under the player.
+  const sceneFirst = !wide && tall;
   const notes = readTranscript ? (
     <Section label={strings.listening.transcript}>
       <Card>
@@ -82,7 +84,7 @@ export function ListeningQuestions({
       </Card>
     </Section>
   ) : (
-    <Briefing exercise={exercise} />
+    <Briefing exercise={exercise} audible={!player.failed} />
   );
 
   return (
@@ -101,7 +103,8 @@ export function ListeningQuestions({
         />
       }
     >
-      <Box gap={4}>
+      {sceneFirst && notes}
+      <Box gap={4} style={sceneFirst && { marginTop: 8 }}>
         <Label>{strings.listening.questionOf(position + 1, questions.length)}</Label>
         <Text role="heading" aria-level={2} size={roomy ? "display" : "title"} strong lang="es">
           {question.prompt}
@@ -120,7 +123,7 @@ export function ListeningQuestions({
           />
         ))}
       </Box>
-      {!wide && notes}
+      {!wide && !sceneFirst && notes}
     </Screen>
   );
 }

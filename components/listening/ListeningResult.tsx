@@ -85,8 +85,8 @@ export function ListeningResult({
         total={exercise.questions.length}
         detail={details.join(" · ")}
       >
-        <Box wrap gap={6}>
-          {newBest && score > 0 && (
+        <Box wrap gap={6} style={{ marginTop: 4 }}>
+          {newBest && (
             <Pill icon="star" fill="page">
               {strings.newBest}
             </Pill>

@@ -63,7 +63,7 @@ export function PlayerCard({ timing, player, wayOut }: Props & { wayOut?: ReactN
     );
   }
   return (
-    <Card gap={short ? 4 : 10} style={short && styles.tight}>
+    <Card gap={short ? 6 : 10} style={short && styles.tight}>
       <Waveform timing={timing} player={player} height={short ? 32 : 48} />
       <Box spread>
         <Box style={styles.time}>
@@ -77,7 +77,7 @@ export function PlayerCard({ timing, player, wayOut }: Props & { wayOut?: ReactN
           label={audio.skipBack}
           onPress={() => player.skip(-SKIP_SECONDS)}
         />
-        <PlayPause player={player} size={short ? 48 : 60} />
+        <PlayPause player={player} size={short ? TOUCH_TARGET : 60} />
         <IconButton
           icon="skipForward"
           label={audio.skipForward}

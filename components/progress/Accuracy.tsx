@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Box } from "@/components/ui/Box";
 import { Group, Section } from "@/components/ui/Group";
 import { PlaceRow } from "@/components/ui/Places";
-import { StatusMark } from "@/components/ui/Row";
+import { StatusMark } from "@/components/ui/StatusMark";
 import { Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useNow } from "@/hooks/useProgress";

@@ -46,6 +46,8 @@ export function Badges(): ReactNode {
 
   const reached = ({ rule, target }: EmblemBadge): number =>
     Math.min(target, MEASURES[rule](progress));
+  const distanceOf = (badge: EmblemBadge): string =>
+    strings.countOf(strings.number(reached(badge)), strings.number(badge.target));
   const unlock = opened && progress.badges[opened.id];
 
   return (
@@ -59,9 +61,7 @@ export function Badges(): ReactNode {
         <Grid columns={narrow ? 3 : 4} gap={2}>
           {BADGES.map((badge) => {
             const earned = Boolean(progress.badges[badge.id]);
-            const distance = earned
-              ? strings.progress.earned
-              : strings.countOf(reached(badge), badge.target);
+            const distance = earned ? strings.progress.earned : distanceOf(badge);
             return (
               <Touchable
                 key={badge.id}
@@ -95,7 +95,7 @@ export function Badges(): ReactNode {
             <Text size="small" tone="muted">
               {unlock
                 ? strings.progress.earnedOn(dates.date(unlock.unlockedAt))
-                : strings.countOf(reached(opened), opened.target)}
+                : distanceOf(opened)}
             </Text>
             <Button look="onCard" label={strings.close} onPress={close} style={styles.close} />
           </Card>
@@ -107,7 +107,12 @@ export function Badges(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 6, paddingVertical: 8 },
-  badge: { alignItems: "center", paddingVertical: 8, borderRadius: RADIUS.tile },
+  badge: {
+    alignItems: "center",
+    paddingHorizontal: 3,
+    paddingVertical: 8,
+    borderRadius: RADIUS.tile,
+  },
   title: { marginTop: 4 },
   close: { alignSelf: "stretch" },
 });

@@ -10,13 +10,12 @@ import { LESSONS } from "@/course/lessons";
 import { useDeck } from "@/hooks/useDeck";
 import { useProgress } from "@/hooks/useProgress";
 import { countDone } from "@/rules/lessons";
-import { isMastered } from "@/rules/scheduling";
 import { visibleStreak } from "@/rules/streak";
 
 export function Figures(): ReactNode {
   const { strings } = usePreferences();
   const { figures } = strings.progress;
-  const { deck, now } = useDeck();
+  const { mastered, now } = useDeck();
   const { narrow } = useLayout();
   const stats = useProgress("stats");
   const lessons = useProgress("lessons");
@@ -24,15 +23,16 @@ export function Figures(): ReactNode {
     [figures.streak, visibleStreak(stats, now)],
     [figures.bestStreak, stats.bestStreak],
     [figures.lessons, countDone(LESSONS, lessons)],
-    [figures.mastered, deck.filter(({ card }) => isMastered(card)).length],
+    [figures.mastered, mastered],
   ];
+  const size = values.some(([, value]) => value >= 1000) ? "heading" : "display";
 
   return (
     <Card style={styles.card}>
       <Grid columns={narrow ? 2 : 4} gap={narrow ? 10 : 0}>
         {values.map(([label, value]) => (
           <Box key={label} accessible role="group" aria-label={`${label}: ${value}`}>
-            <Text size="display" strong centred>
+            <Text size={size} strong centred>
               {strings.number(value)}
             </Text>
             <Text size="caption" tone="muted" centred>

@@ -3,15 +3,14 @@ import { StyleSheet } from "react-native";
 
 import { ActionCard } from "@/components/ui/ActionCard";
 import { Appear } from "@/components/ui/Appear";
-import { Box } from "@/components/ui/Box";
+import { Box, Card } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
 import type { HeaderProps } from "@/components/ui/Header";
 import { joinStyles } from "@/components/ui/joinStyles";
 import { Screen } from "@/components/ui/Screen";
 import { Label } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
-import { GUTTER } from "@/constants/layout";
-import { RADIUS } from "@/constants/layout";
+import { GUTTER, RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { haptic } from "@/device/haptics";
@@ -29,7 +28,7 @@ type Props = {
   earlier?: boolean[];
   /** Gets every result so far, the new one last. */
   onAnswer: (results: boolean[]) => void;
-  summary: (results: boolean[]) => ReactNode;
+  summary: (results: boolean[], chosen: (number | undefined)[]) => ReactNode;
 };
 
 /** Multiple-choice questions with feedback after each: a quiz, or a grammar check. */
@@ -44,7 +43,11 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
 
   useKeys((key) => key === "Enter" && reply && next);
 
-  if (!item) return summary(answers.map(({ correct }) => correct));
+  if (!item)
+    return summary(
+      answers.map(({ correct }) => correct),
+      answers.map(({ option }) => option)
+    );
 
   const choose = (option: number): void => {
     const correct = option === item.answerIndex;
@@ -66,18 +69,15 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
     </Appear>
   );
   const question = (
-    <>
-      <Box
-        centred
-        gap={6}
-        fill={roomy ? "card" : undefined}
-        style={joinStyles(styles, short ? "tightPrompt" : "prompt", { promptCard: roomy })}
-      >
-        <Label centred>{item.instruction}</Label>
-        {item.prompt}
-      </Box>
-      <OptionList choices={item} reply={reply} onChoose={choose} />
-    </>
+    <Box
+      centred
+      gap={6}
+      fill={roomy ? "card" : undefined}
+      style={joinStyles(styles, short ? "tightPrompt" : "prompt", { promptCard: roomy })}
+    >
+      <Label centred>{item.instruction}</Label>
+      {item.prompt}
+    </Box>
   );
 
   return (
@@ -88,14 +88,22 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
       column={!sideways}
       phase={position + answers.length}
       page={position}
-      companion={sideways && question}
+      companion={
+        sideways && (
+          <Card gap={8} style={styles.sideCard}>
+            {question}
+            {feedback}
+          </Card>
+        )
+      }
       footer={
-        <ActionCard feedback={feedback}>
+        <ActionCard feedback={!sideways && feedback}>
           <Button label={strings.next} disabled={!reply} onPress={next} />
         </ActionCard>
       }
     >
       {!sideways && question}
+      <OptionList choices={item} reply={reply} onChoose={choose} />
     </Screen>
   );
 }
@@ -104,5 +112,6 @@ const styles = StyleSheet.create({
   prompt: { minHeight: 140, paddingVertical: 12 },
   promptCard: { minHeight: 220, borderRadius: RADIUS.card, paddingHorizontal: GUTTER },
   tightPrompt: { paddingTop: 6 },
+  sideCard: { flexGrow: 1, justifyContent: "center", paddingVertical: 8 },
   feedback: { gap: 6 },
 });

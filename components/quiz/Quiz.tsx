@@ -7,7 +7,7 @@ import { Example, Sentence } from "@/components/ui/Marked";
 import { ScoreCard } from "@/components/ui/ScoreCard";
 import { Summary } from "@/components/ui/Summary";
 import { Text } from "@/components/ui/Text";
-import { Headword } from "@/components/words/WordEntry";
+import { Headword, WordKind } from "@/components/words/WordEntry";
 import { WordGroup } from "@/components/words/WordGroup";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
@@ -18,7 +18,6 @@ import { POINTS } from "@/rules/points";
 import type { Question } from "@/rules/questions";
 import { answerDaily, answerQuestion, scoreOf } from "@/rules/quizzes";
 import { meaningOf, withArticle } from "@/rules/words";
-import type { Word } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
 import type { DateKey } from "@/types/progress";
 
@@ -46,7 +45,7 @@ function Prompt({ question: { type, word } }: { question: Question }): ReactNode
   );
 }
 
-function WordFeedback({ word }: { word: Word }): ReactNode {
+function WordFeedback({ question: { type, word } }: { question: Question }): ReactNode {
   const { language } = usePreferences();
   return (
     <>
@@ -54,6 +53,12 @@ function WordFeedback({ word }: { word: Word }): ReactNode {
         <Box grow>
           <Text strong lang="es">
             {withArticle(word)}
+            {type === "wordType" && (
+              <>
+                {" "}
+                <WordKind word={word} />
+              </>
+            )}
           </Text>
           <Text size="small">{meaningOf(word, language)}</Text>
         </Box>
@@ -111,7 +116,7 @@ export function Quiz({
     answerIndex: question.answerIndex,
     instruction: strings.quiz.instructions[question.type],
     prompt: <Prompt question={question} />,
-    feedback: <WordFeedback word={question.word} />,
+    feedback: <WordFeedback question={question} />,
   }));
 
   function save(results: boolean[]): void {

@@ -14,6 +14,8 @@ import { joinStyles } from "@/components/ui/joinStyles";
 import { Example } from "@/components/ui/Marked";
 import { Text } from "@/components/ui/Text";
 import { Headword, WordKind } from "@/components/words/WordEntry";
+import { GAP } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { announce } from "@/device/announce";
 import { meaningOf, withArticle } from "@/rules/words";
@@ -31,12 +33,17 @@ type FaceProps = {
 };
 
 function Face({ angle, back, visible, children }: FaceProps): ReactNode {
+  const { sideways } = useLayout();
   const turned = useAnimatedStyle(() => ({
     transform: [{ perspective: 1200 }, { rotateY: `${angle.get() + (back ? 180 : 0)}deg` }],
   }));
   return (
     <Animated.View aria-hidden={!visible} style={[joinStyles(styles, "face", { back }), turned]}>
-      <Card centred style={styles.card}>
+      <Card
+        centred
+        gap={sideways ? 4 : GAP}
+        style={joinStyles(styles, "card", { lowCard: sideways })}
+      >
         {children}
       </Card>
     </Animated.View>
@@ -53,6 +60,7 @@ export function Flashcard({
   onFlip: () => void;
 }): ReactNode {
   const { strings, language } = usePreferences();
+  const { roomy, sideways } = useLayout();
   const meaning = meaningOf(word, language);
   const angle = useSharedValue(0);
   const rest = flipped ? 180 : 0;
@@ -74,7 +82,7 @@ export function Flashcard({
   const tap = Gesture.Tap().onEnd(() => scheduleOnRN(onFlip));
 
   return (
-    <GestureHandlerRootView style={styles.frame}>
+    <GestureHandlerRootView style={joinStyles(styles, "frame", { sideways })}>
       <GestureDetector gesture={Gesture.Race(swipe, tap)} touchAction="pan-y">
         <Animated.View style={styles.faces}>
           <Face angle={angle} visible={!flipped}>
@@ -87,10 +95,10 @@ export function Flashcard({
             </Text>
           </Face>
           <Face angle={angle} back visible={flipped}>
-            <Text tone="muted" lang="es">
+            <Text size={roomy ? "heading" : "body"} tone="muted" lang="es">
               {withArticle(word)}
             </Text>
-            <Text size={language === "es" ? "title" : "display"} strong centred>
+            <Text size={language === "es" && !roomy ? "title" : "display"} strong centred>
               {meaning}
             </Text>
             <Hairline />
@@ -104,9 +112,11 @@ export function Flashcard({
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, marginTop: 8 },
+  sideways: { flexBasis: 0, marginTop: 0 },
   faces: { flexGrow: 1, flexDirection: "row" },
   face: { width: "100%", backfaceVisibility: "hidden" },
   // Laid over the front while staying in the flow, so the card is as tall as its taller face.
   back: { marginLeft: "-100%" },
   card: { flexGrow: 1 },
+  lowCard: { paddingVertical: 8 },
 });

@@ -18,36 +18,35 @@ const TONES: Record<Grade, Colour> = {
   easy: "ink",
 };
 
-export function GradeButtons({
-  card,
-  onGrade,
-}: {
-  card: ReviewCard;
-  onGrade: (grade: Grade) => void;
-}): ReactNode {
-  const { strings } = usePreferences();
+type Props = { card: ReviewCard; onGrade: (grade: Grade) => void };
+
+/** The three passes share one interval and differ only in the ease they leave, so it is given once. */
+export function GradeButtons({ card, onGrade }: Props): ReactNode {
+  const { review } = usePreferences().strings;
   return (
-    <Grid columns={4} gap={6}>
-      {GRADES.map((grade, index) => (
-        <Touchable
-          key={grade}
-          centred
-          fill="page"
-          onPress={() => onGrade(grade)}
-          style={styles.button}
-        >
-          <Box row gap={6}>
+    <Box gap={6}>
+      <Text size="caption" tone="muted" centred>
+        {review.returns(nextInterval(card, "good"))}
+      </Text>
+      <Grid columns={4} gap={6}>
+        {GRADES.map((grade, index) => (
+          <Touchable
+            key={grade}
+            row
+            centred
+            gap={6}
+            fill="page"
+            onPress={() => onGrade(grade)}
+            style={styles.button}
+          >
             <KeyHint>{index + 1}</KeyHint>
             <Text size="small" strong tone={TONES[grade]}>
-              {strings.review.grades[grade]}
+              {review.grades[grade]}
             </Text>
-          </Box>
-          <Text size="caption" tone="muted">
-            {strings.days(nextInterval(card, grade))}
-          </Text>
-        </Touchable>
-      ))}
-    </Grid>
+          </Touchable>
+        ))}
+      </Grid>
+    </Box>
   );
 }
 

@@ -58,6 +58,9 @@ export function ReviewOutlook({ hero, onStart }: Props): ReactNode {
       title={review.caughtUp}
       text={review.nextDue(dates.when(nextDueAt(deck), now))}
     >
+      {hero && (
+        <Button label={strings.places.quick} onPress={() => router.replace("/quiz/quick")} />
+      )}
       {laterToday.length > 0 && (
         <Button
           look="onCard"

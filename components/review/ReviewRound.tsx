@@ -6,7 +6,8 @@ import { ActionCard } from "@/components/ui/ActionCard";
 import { Box } from "@/components/ui/Box";
 import { Button, TextButton } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
-import { TOUCH_TARGET } from "@/constants/layout";
+import { GAP, TOUCH_TARGET } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { clipOf } from "@/course/clips";
@@ -33,6 +34,7 @@ type Props = { due: DeckCard[]; onStart: (cards: DeckCard[]) => void };
 export function ReviewRound({ due, onStart }: Props): ReactNode {
   const { strings } = usePreferences();
   const { review } = strings;
+  const { sideways } = useLayout();
   const { byId } = useVocabulary();
   const record = useRecord();
   const [round, advance] = useRound(() => startReview(due));
@@ -92,9 +94,11 @@ export function ReviewRound({ due, onStart }: Props): ReactNode {
         </ActionCard>
       }
     >
-      <Flashcard key={position} word={word} flipped={flipped} onFlip={flip} />
-      <Box row centred gap={12}>
-        <PlayButtons key={position} clip={clipOf.word(word)} text={word.headword} autoplay />
+      <Box gap={GAP} style={{ flexGrow: 1, flexDirection: sideways ? "row" : "column" }}>
+        <Flashcard key={position} word={word} flipped={flipped} onFlip={flip} />
+        <Box row={!sideways} centred gap={GAP}>
+          <PlayButtons key={position} clip={clipOf.word(word)} text={word.headword} autoplay />
+        </Box>
       </Box>
       <Box style={{ minHeight: TOUCH_TARGET }}>{position === 0 ? <SoundHint /> : changeLast}</Box>
     </Screen>

@@ -1,16 +1,9 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 
-import { Box } from "@/components/ui/Box";
-import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
-import { Touchable } from "@/components/ui/Touchable";
-import { RADIUS } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { haptic } from "@/device/haptics";
 import { LONGEST_ANSWER, type Verdict } from "@/rules/verdict";
-
-const ACCENTED_VOWELS = ["á", "é", "í", "ó", "ú"];
 
 export type AnswerFieldHandle = {
   focus: () => void;
@@ -81,33 +74,6 @@ export function AnswerField({ ref, text, verdict, compact, onChange, onSubmit }:
   );
 }
 
-export function AccentKeys({ onPress }: { onPress: (letter: string) => void }): ReactNode {
-  return (
-    <Box row gap={6}>
-      {ACCENTED_VOWELS.map((letter) => (
-        <Touchable
-          key={letter}
-          grow
-          centred
-          fill="page"
-          accessibilityLanguage="es"
-          onPress={() => {
-            haptic("tap");
-            onPress(letter);
-          }}
-          keepsFocus
-          style={styles.key}
-        >
-          <Text size="heading" strong lang="es">
-            {letter}
-          </Text>
-        </Touchable>
-      ))}
-    </Box>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { borderWidth: 2, textAlign: "center" },
-  key: { borderRadius: RADIUS.tile },
 });

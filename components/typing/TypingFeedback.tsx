@@ -19,7 +19,7 @@ import type { Cell } from "@/types/content";
 import { AccentLesson } from "./AccentLesson";
 import { explainMistake } from "./explainMistake";
 
-function Letters({ pieces, kind }: { pieces: Piece[]; kind: "almost" | "incorrect" }): ReactNode {
+function Letters({ pieces, kind }: { pieces: Piece[]; kind: Verdict["kind"] }): ReactNode {
   const { colours } = usePreferences();
   const highlight = { backgroundColor: colours[`${kind}Wash`], textDecorationColor: colours[kind] };
   return pieces.map(({ text, marked }, index) =>
@@ -88,7 +88,7 @@ export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict
       />
       <Box wrap centred style={styles.line}>
         <Text size={short || form.length > 9 ? "display" : "hero"} strong lang="es">
-          <Letters pieces={verdict.formPieces} kind={kind} />
+          <Letters pieces={verdict.formPieces} kind={kind === "almost" ? kind : "correct"} />
         </Text>
         {replay}
       </Box>

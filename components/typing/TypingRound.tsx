@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 
 import { ActionCard } from "@/components/ui/ActionCard";
+import { Card } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -18,7 +19,8 @@ import type { Cell } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
 import type { TypingMode } from "@/types/progress";
 
-import { AccentKeys, AnswerField, type AnswerFieldHandle } from "./AnswerField";
+import { AccentKeys } from "./AccentKeys";
+import { AnswerField, type AnswerFieldHandle } from "./AnswerField";
 import { TypingFeedback, TypingLesson } from "./TypingFeedback";
 import { TypingPrompt } from "./TypingPrompt";
 import { TypingSummary } from "./TypingSummary";
@@ -87,7 +89,11 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
         onChange={setText}
         onSubmit={proceed}
       />
-      {sideways && explaining && <TypingLesson cell={cell} verdict={verdict} />}
+      {sideways && explaining && (
+        <Card gap={6} style={{ padding: 10 }}>
+          <TypingLesson cell={cell} verdict={verdict} />
+        </Card>
+      )}
       {!verdict && (tooLong || (nudged && text.trim() === "")) && (
         <Text role="alert" size="caption" tone="muted" centred>
           {tooLong ? strings.tooLong(LONGEST_ANSWER) : strings.typing.empty}
@@ -105,9 +111,10 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
       column={!sideways}
       phase={position + answers.length}
       onRoom={(height) => setCramped(height < LEAST_HEIGHT[sideways ? "sideways" : "upright"])}
-      companion={sideways && question}
+      split={sideways}
       footer={
         <ActionCard
+          pane={sideways}
           feedback={
             verdict ? (
               <TypingFeedback cell={cell} verdict={verdict} />
@@ -124,7 +131,7 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
         </ActionCard>
       }
     >
-      {!sideways && question}
+      {question}
     </Screen>
   );
 }

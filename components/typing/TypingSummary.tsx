@@ -13,6 +13,8 @@ import { missedCells, type TypingRound } from "@/rules/typingRound";
 import type { Cell } from "@/types/content";
 import type { ExerciseProps } from "@/types/exercise";
 
+const LOW_STAGE_ROWS = 6;
+
 type Props = ExerciseProps & {
   title: string;
   round: TypingRound;
@@ -25,9 +27,11 @@ export function TypingSummary({ round, onAgain, ...summary }: Props): ReactNode 
   const total = round.cells.length;
   const misses = missedCells(round);
   const clean = misses.length === 0;
+  const listed = clean ? [...new Set(round.cells)] : misses;
 
   return (
     <Summary
+      stage={listed.length > LOW_STAGE_ROWS ? "tall" : "low"}
       {...summary}
       closeTo="/learn/verbs"
       other={{
@@ -44,7 +48,7 @@ export function TypingSummary({ round, onAgain, ...summary }: Props): ReactNode 
     >
       <Section label={clean ? strings.typing.formsTyped : strings.typing.formsMissed}>
         <Group>
-          {(clean ? [...new Set(round.cells)] : misses).map((cell) => (
+          {listed.map((cell) => (
             <SpokenRow
               key={cell.id}
               text={cell.form}

@@ -10,20 +10,26 @@ import { joinStyles } from "./joinStyles";
 type Props = {
   /** Sits above the buttons and scrolls if it must, so that they never move or leave the screen. */
   feedback?: ReactNode;
+  /** Fills a pane of its own, beside the content. */
+  pane?: boolean;
   children: ReactNode;
 };
 
-export function ActionCard({ feedback, children }: Props): ReactNode {
+export function ActionCard({ feedback, pane, children }: Props): ReactNode {
   const { short } = useLayout();
   return (
-    <Box style={joinStyles(styles, "frame", { tightFrame: short })}>
+    <Box style={joinStyles(styles, "frame", { tightFrame: short, pane })}>
       <Box
         fill="card"
         gap={short ? 8 : GAP}
-        style={joinStyles(styles, "card", { tightCard: short })}
+        style={joinStyles(styles, "card", { tightCard: short, pane })}
       >
         {feedback && (
-          <ScrollView keyboardShouldPersistTaps="always" style={styles.feedback}>
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            style={!pane && styles.feedback}
+            contentContainerStyle={pane && styles.middle}
+          >
             {feedback}
           </ScrollView>
         )}
@@ -47,4 +53,6 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, borderRadius: RADIUS.sheet, paddingHorizontal: 20, paddingVertical: 16 },
   tightCard: { borderRadius: 28, paddingHorizontal: 14, paddingVertical: 10 },
   feedback: { flexGrow: 0 },
+  pane: { flex: 1 },
+  middle: { flexGrow: 1, justifyContent: "center" },
 });

@@ -19,6 +19,7 @@ const LOOKS = {
   onCard: { fill: "page", tone: "ink" },
   onPage: { fill: "card", tone: "ink" },
   disabled: { fill: "track", tone: "muted" },
+  disabledQuiet: { fill: "card", tone: "muted" },
 } satisfies Record<string, { fill: Colour; tone: Colour }>;
 
 type Labelled = TouchableProps & { label: string; icon?: IconName };
@@ -31,7 +32,8 @@ export function Button({
   ...props
 }: Labelled & { look?: keyof typeof LOOKS }): ReactNode {
   const { narrow } = useLayout();
-  const { fill, tone } = LOOKS[props.disabled ? "disabled" : look];
+  const faded = look === "primary" ? "disabled" : "disabledQuiet";
+  const { fill, tone } = LOOKS[props.disabled ? faded : look];
   return (
     <Touchable row centred gap={6} fill={fill} style={[styles.button, style]} {...props}>
       {icon && <Icon name={icon} size={20} tone={tone} />}

@@ -1,6 +1,7 @@
-import { useNavigation } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode } from "react";
 import { Modal } from "react-native";
+
+import { useOnBlur } from "@/hooks/useOnBlur";
 
 import { Box } from "./Box";
 import { Middle } from "./Middle";
@@ -8,9 +9,8 @@ import { Middle } from "./Middle";
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
 export function Dialog({ label, onClose, children }: Props): ReactNode {
-  const navigation = useNavigation();
   // A modal floats over every screen, so it must not outlast its own.
-  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
+  useOnBlur(onClose);
 
   return (
     <Modal

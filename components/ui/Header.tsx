@@ -63,6 +63,6 @@ export function Header({ title, lang, backTo, closeTo, aside, progress }: Header
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 52 },
+  bar: { minHeight: 52, paddingVertical: 4 },
   exit: { marginLeft: -10 },
 });

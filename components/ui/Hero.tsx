@@ -1,17 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { useLayout } from "@/contexts/LayoutContext";
-
 import { Appear } from "./Appear";
 import { type BoxProps, Card } from "./Box";
 
-/** The card that a screen is about. It springs in, and on a wide screen fills its pane. */
+/** The card that a screen is about. It springs in, and takes whatever height is spare. */
 export function Hero({ style, ...props }: BoxProps): ReactNode {
-  const filling = useLayout().wide && styles.filling;
   return (
-    <Appear spring style={filling}>
-      <Card centred style={[filling, style]} {...props} />
+    <Appear spring style={styles.filling}>
+      <Card centred style={[styles.filling, style]} {...props} />
     </Appear>
   );
 }

@@ -19,5 +19,6 @@ export function Layer({ shown, children }: { shown: boolean; children: ReactNode
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", inset: 0, zIndex: 1 },
+  // The shown layer takes every touch, so the hidden one need not be restyled to refuse them.
   hidden: { opacity: 0, zIndex: 0 },
 });

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   tip: { borderRadius: RADIUS.tile, padding: 14 },
   table: { borderRadius: RADIUS.tile },
-  line: { flexDirection: "row", columnGap: 8, paddingHorizontal: 10, paddingVertical: 8 },
+  line: { flexDirection: "row", columnGap: 14, paddingHorizontal: 10, paddingVertical: 8 },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
   stacked: { flexDirection: "column" },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { splitMarks } from "@/rules/marks";
+import { BLANK, splitMarks } from "@/rules/marks";
 import type { Bilingual } from "@/types/content";
 
 import { Box } from "./Box";
@@ -32,8 +32,14 @@ export function Explanation(props: Props): ReactNode {
 }
 
 /** Spanish, with the part being taught in the accent colour. */
-export function Sentence(props: Props): ReactNode {
-  return <Marked lang="es" mark={{ strong: true, tone: "accent" }} {...props} />;
+export function Sentence({ children, ...props }: Props): ReactNode {
+  // A blank must not be left alone on the last line.
+  const text = children.replace(` ${BLANK}`, `\u00A0${BLANK}`);
+  return (
+    <Marked lang="es" mark={{ strong: true, tone: "accent" }} {...props}>
+      {text}
+    </Marked>
+  );
 }
 
 export function Example({

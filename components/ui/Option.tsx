@@ -8,7 +8,7 @@ import type { Language } from "@/types/content";
 
 import { Icon } from "./Icon";
 import { joinStyles } from "./joinStyles";
-import { StatusMark } from "./Row";
+import { StatusMark } from "./StatusMark";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 

@@ -2,10 +2,12 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { RADIUS } from "@/constants/layout";
+import { GUTTER, RADIUS } from "@/constants/layout";
 import { type Place, PLACES } from "@/constants/places";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 
+import { joinStyles } from "./joinStyles";
 import { PlaceIcon } from "./PlaceIcon";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -35,13 +37,14 @@ export function PlaceRow({ place, ...row }: Props & { status?: ReactNode }): Rea
 export function PlaceTile({ place, title, detail, children }: Props): ReactNode {
   const { strings } = usePreferences();
   const visit = useVisit(place);
+  const { roomy } = useLayout();
   return (
-    <Touchable fill="card" onPress={visit} style={styles.tile}>
-      <PlaceIcon place={place} size={28} />
-      <Text strong style={styles.title}>
+    <Touchable fill="card" onPress={visit} style={joinStyles(styles, "tile", { roomy })}>
+      <PlaceIcon place={place} size={roomy ? 40 : 28} />
+      <Text size={roomy ? "title" : "body"} strong style={styles.title}>
         {title ?? strings.places[place]}
       </Text>
-      <Text size="caption" tone="muted">
+      <Text size={roomy ? "small" : "caption"} tone="muted">
         {detail}
       </Text>
       {children}
@@ -51,5 +54,6 @@ export function PlaceTile({ place, title, detail, children }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: RADIUS.card, padding: 16 },
+  roomy: { padding: GUTTER },
   title: { marginTop: 4 },
 });

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import type { IconName } from "@/constants/icons";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/layout";
-import type { Colour } from "@/constants/palette";
 import { useLayout } from "@/contexts/LayoutContext";
 import type { Language } from "@/types/content";
 
@@ -52,17 +50,6 @@ export function Row({ title, lang, detail, emblem, status, children, onPress }: 
       </Box>
       {(!largeText && status) || <Icon name="chevronRight" tone="muted" size={22} />}
     </Touchable>
-  );
-}
-
-type MarkProps = { icon: IconName; label: string; tone?: Colour };
-
-/** An icon that carries meaning of its own, and so is read out. */
-export function StatusMark({ icon, label, tone = "correct" }: MarkProps): ReactNode {
-  return (
-    <Box accessible role="img" aria-label={label}>
-      <Icon name={icon} tone={tone} size={22} />
-    </Box>
   );
 }
 

@@ -23,7 +23,9 @@ export type ScreenProps = HeaderProps & {
   /** One column of reading width, rather than the whole page. */
   column?: boolean;
   /** Keeps the content and its buttons together in the middle of a large screen, as any column is. */
-  stage?: "low" | "high";
+  stage?: "low" | "high" | "tall";
+  /** Sets the footer beside the content. Neither is remounted, so a field keeps its keyboard. */
+  split?: boolean;
   /** The content is a list that scrolls by itself. */
   fixed?: boolean;
   /** When this changes, taps are ignored for a moment: the second half of a double tap. */
@@ -42,6 +44,7 @@ export function Screen({
   footer,
   column,
   stage = column ? "high" : undefined,
+  split,
   fixed,
   phase,
   page,
@@ -84,11 +87,7 @@ export function Screen({
   return (
     <Box grow fill="page" role="main" style={frame} {...focusable}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Box
-          grow
-
-          onLayout={onRoom && (({ nativeEvent }) => onRoom(nativeEvent.layout.height))}
-        >
+        <Box grow onLayout={onRoom && (({ nativeEvent }) => onRoom(nativeEvent.layout.height))}>
           <Box style={[measure, styles.header]}>
             <Header {...header} />
             {!companion && !largeText && pinned}
@@ -111,12 +110,17 @@ export function Screen({
                 )}
               >
                 {pinned}
-                <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={scrolled}>
+                <ScrollView
+                  key={page}
+                  tabIndex={0}
+                  style={styles.fill}
+                  contentContainerStyle={scrolled}
+                >
                   {companion}
                 </ScrollView>
               </Box>
             )}
-            <Box grow>
+            <Box grow style={split && styles.panes}>
               {content}
               {footer}
             </Box>
@@ -132,6 +136,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   low: { maxHeight: 560, marginVertical: "auto" },
   high: { maxHeight: 740, marginVertical: "auto" },
+  tall: { maxHeight: 940, marginVertical: "auto" },
   // However long the feedback, a little of the question stays in sight.
   glimpsed: { minHeight: 64 },
   measure: { width: "100%", alignSelf: "center", paddingHorizontal: GUTTER },

@@ -71,5 +71,5 @@ export function Segments<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { borderRadius: TOUCH_TARGET / 2, paddingHorizontal: 3 },
   segment: { flexGrow: 1, paddingVertical: 3, borderRadius: RADIUS.pill },
-  thumb: { flexGrow: 1, paddingHorizontal: 4, borderRadius: RADIUS.pill },
+  thumb: { minHeight: TOUCH_TARGET - 6, paddingHorizontal: 4, borderRadius: RADIUS.pill },
 });

@@ -20,7 +20,7 @@ type Props = ExerciseProps &
 export function Summary({
   title,
   closeTo,
-  stage = "high",
+  stage = "tall",
   result,
   other,
   onFinish,

@@ -7,7 +7,7 @@ import {
 } from "react-native";
 
 import type { Colour } from "@/constants/palette";
-import { FONTS, type TextSize, TYPE_SCALE } from "@/constants/typeScale";
+import { FONTS, TYPE_SCALE, type TextSize } from "@/constants/typeScale";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { BROWSER_TEXT_SCALE } from "@/device/display";
 import type { Language } from "@/types/content";
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   hero: typeStyle("hero"),
   score: typeStyle("score"),
   // A browser gives every positioned element a layer of its own to paint.
-  block: { flexShrink: 1, position: "static" },
+  block: { flexShrink: 1, position: process.env.EXPO_OS === "web" ? "static" : "relative" },
   strong: { fontFamily: FONTS.semibold },
   italic: { fontFamily: FONTS.italic },
   struck: { textDecorationLine: "line-through" },

@@ -25,7 +25,7 @@ export function Touchable({
     // The screen's own shortcuts must not hear the key as well.
     event.stopPropagation();
     // The browser presses a button by itself, but leaves radios and tabs to the app.
-    if (role === "button") return;
+    if (role === "button" && !event.repeat) return;
     event.preventDefault();
     if (!event.repeat) press();
   }
@@ -46,5 +46,6 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
+  // As with Text, a static element spares the browser a layer.
   target: { position: "static", minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
 });

@@ -2,11 +2,11 @@ import { xor } from "es-toolkit/array/xor";
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 
+import { ActionCard } from "@/components/ui/ActionCard";
 import { Box } from "@/components/ui/Box";
 import { Button, TextButton } from "@/components/ui/Button";
 import { CheckTile } from "@/components/ui/CheckTile";
-import { Grid } from "@/components/ui/Grid";
-import { Panes } from "@/components/ui/Grid";
+import { Grid, Panes } from "@/components/ui/Grid";
 import { Section } from "@/components/ui/Group";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
@@ -14,14 +14,14 @@ import { Text } from "@/components/ui/Text";
 import { TENSE_NAMES, TENSES, TYPING_MODES } from "@/constants/conjugation";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { glossOf } from "@/course/verbs";
-import { cellsOf, EVERY_FORM, VERBS } from "@/course/verbs";
+import { cellsOf, EVERY_FORM, glossOf, VERBS } from "@/course/verbs";
 import { useTypingChoice } from "@/hooks/useTypingChoice";
 import type { TypingChoice } from "@/types/progress";
 
 export function ChooseForms(): ReactNode {
   const { strings, language } = usePreferences();
-  const { narrow, roomy } = useLayout();
+  const { narrow, wide, roomy, sideways } = useLayout();
+  const uprightColumns = narrow ? 2 : 3;
   const { verbs, typing } = strings;
   const router = useRouter();
   const [saved, remember] = useTypingChoice();
@@ -34,8 +34,20 @@ export function ChooseForms(): ReactNode {
     remember({ ...choice, ...part });
   }
 
+  const start = (
+    <Button
+      label={verbs.startRound}
+      disabled={count === 0}
+      onPress={() => router.navigate("/typing")}
+    />
+  );
   return (
-    <Screen title={verbs.chooseTitle} backTo="/learn/verbs" aside={verbs.formCount(count)}>
+    <Screen
+      title={verbs.chooseTitle}
+      backTo="/learn/verbs"
+      aside={verbs.formCount(count)}
+      footer={!wide && <ActionCard>{start}</ActionCard>}
+    >
       <Section
         label={strings.places.verbs}
         aside={
@@ -45,7 +57,7 @@ export function ChooseForms(): ReactNode {
           />
         }
       >
-        <Grid columns={narrow ? 2 : 3} gap={8}>
+        <Grid columns={sideways ? 5 : uprightColumns} gap={8}>
           {VERBS.map((verb) => (
             <CheckTile
               key={verb.id}
@@ -93,11 +105,7 @@ export function ChooseForms(): ReactNode {
           <Text size="small" tone={count === 0 ? "incorrect" : "muted"} centred>
             {count === 0 ? verbs.nothingChosen : typing.instructions[choice.mode]}
           </Text>
-          <Button
-            label={verbs.startRound}
-            disabled={count === 0}
-            onPress={() => router.navigate("/typing")}
-          />
+          {wide && start}
         </>
       </Panes>
     </Screen>

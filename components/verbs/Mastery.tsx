@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Box, Card } from "@/components/ui/Box";
 import { Section } from "@/components/ui/Group";
 import { Icon, type IconProps } from "@/components/ui/Icon";
+import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Label, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { PERSONS, PRONOUNS, SHORT_TENSE_NAMES, TENSE_NAMES, TENSES } from "@/constants/conjugation";
@@ -18,24 +19,28 @@ import type { FormRecord, Table } from "@/types/progress";
 
 import { typingAddress } from "./typingAddress";
 
-const LOOKS: Record<Mastery, { fill: Colour; dot: Colour; icon: IconProps }> = {
-  new: { fill: "page", dot: "track", icon: { name: "pencil", tone: "hairline" } },
-  missed: { fill: "incorrectWash", dot: "incorrect", icon: { name: "close", tone: "incorrect" } },
-  learning: { fill: "almostWash", dot: "almost", icon: { name: "up", tone: "almost" } },
-  mastered: { fill: "correctWash", dot: "correct", icon: { name: "check", tone: "correct" } },
+const LOOKS: Record<Mastery, { fill: Colour; icon: IconProps }> = {
+  new: { fill: "page", icon: { name: "pencil", tone: "muted" } },
+  missed: { fill: "incorrectWash", icon: { name: "close", tone: "incorrect" } },
+  learning: { fill: "almostWash", icon: { name: "up", tone: "almost" } },
+  mastered: { fill: "correctWash", icon: { name: "check", tone: "correct" } },
 };
 
 type Props = { cells: Cell[]; forms: Table<FormRecord> };
 
-/** A verb's 24 forms in miniature, a row for each tense. */
-export function MasteryDots({ cells, forms }: Props): ReactNode {
+export function MasteryCount({ cells, forms }: Props): ReactNode {
   const { strings } = usePreferences();
-  const label = strings.masteredOf(cellsAt("mastered", cells, forms).length, cells.length);
+  const mastered = cellsAt("mastered", cells, forms).length;
   return (
-    <Box wrap gap={2} accessible role="img" aria-label={label} style={styles.dots}>
-      {cells.map(({ id }) => (
-        <Box key={id} fill={LOOKS[masteryOf(forms[id])].dot} style={styles.dot} />
-      ))}
+    <Box
+      gap={2}
+      accessible
+      role="img"
+      aria-label={strings.masteredOf(mastered, cells.length)}
+      style={styles.count}
+    >
+      <Text size="caption" tone="muted" centred>{`${mastered}/${cells.length}`}</Text>
+      <ProgressBar fraction={mastered / cells.length} />
     </Box>
   );
 }
@@ -117,8 +122,7 @@ export function MasteryGrid({ cells, forms }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dots: { width: 52 },
-  dot: { width: 7, height: 7, borderRadius: 2 },
+  count: { minWidth: 52 },
   card: { padding: 14 },
   person: { width: 60, flexShrink: 0 },
   personAbove: { width: "100%" },

@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { Box, Card } from "@/components/ui/Box";
 import { Button, ButtonRow } from "@/components/ui/Button";
 import { Panes } from "@/components/ui/Grid";
-import { Group, Section } from "@/components/ui/Group";
-import { Row, StatusMark } from "@/components/ui/Row";
+import { Group, Section, SplitGroup } from "@/components/ui/Group";
+import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
+import { StatusMark } from "@/components/ui/StatusMark";
 import { Text } from "@/components/ui/Text";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { GUIDES } from "@/course/guides";
@@ -15,7 +16,7 @@ import { useProgress } from "@/hooks/useProgress";
 import { useTypingChoice } from "@/hooks/useTypingChoice";
 import { cellsAt } from "@/rules/mastery";
 
-import { MasteryDots } from "./Mastery";
+import { MasteryCount } from "./Mastery";
 
 const KINDS = ["regular", "stemChanging", "irregular"] as const;
 
@@ -35,7 +36,7 @@ export function VerbList(): ReactNode {
             title={verb.infinitive}
             lang="es"
             detail={glossOf(verb, language)}
-            status={<MasteryDots cells={cellsOf({ verbIds: [verb.id] })} forms={forms} />}
+            status={<MasteryCount cells={cellsOf({ verbIds: [verb.id] })} forms={forms} />}
             onPress={() => router.navigate(`/learn/verbs/${verb.id}`)}
           />
         ))}
@@ -77,7 +78,7 @@ export function VerbList(): ReactNode {
         {irregular}
       </Panes>
       <Section label={strings.verbs.guides}>
-        <Group>
+        <SplitGroup>
           {GUIDES.map((guide) => (
             <Row
               key={guide.id}
@@ -87,7 +88,7 @@ export function VerbList(): ReactNode {
               onPress={() => router.navigate(`/learn/verbs/guide/${guide.id}`)}
             />
           ))}
-        </Group>
+        </SplitGroup>
       </Section>
     </Screen>
   );

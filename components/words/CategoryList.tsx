@@ -1,5 +1,10 @@
 import { compact } from "es-toolkit/array/compact";
-import { useIsFocused, useRouter } from "expo-router";
+import {
+  type NativeStackNavigationProp,
+  useIsFocused,
+  useNavigation,
+  useRouter,
+} from "expo-router";
 import type { ReactNode } from "react";
 
 import { SplitGroup } from "@/components/ui/Group";
@@ -16,32 +21,32 @@ import { useProgress } from "@/hooks/useProgress";
 import { isMastered } from "@/rules/scheduling";
 import type { Word } from "@/types/content";
 
-const NO_BREAK = "\u00A0";
-
 export function CategoryList(): ReactNode {
   const { strings, language } = usePreferences();
   const vocabulary = useVocabulary();
   const router = useRouter();
+  const navigation = useNavigation<NativeStackNavigationProp<Record<string, undefined>>>();
   const cards = useProgress("cards");
 
   // Whichever category is chosen takes over this screen, with its rows already made.
-  useAfterRest(() => router.prefetch("/learn/vocabulary/all"), useIsFocused());
+  useAfterRest(() => {
+    if (navigation.getState().preloadedRoutes.length === 0)
+      router.prefetch("/learn/vocabulary/all");
+  }, useIsFocused());
 
   function row(id: string, title: string, emblem: IconName, words: Word[]): ReactNode {
     const held = words.flatMap((word) => cards[word.id] ?? []);
     const mastered = held.filter(isMastered).length;
-    const details = [
-      strings.words.count(words.length),
+    const standing = compact([
       held.length > mastered && strings.words.reviewCount(held.length - mastered),
       mastered > 0 && strings.words.masteredCount(mastered),
-    ];
+    ]);
+    const lines = compact([strings.words.count(words.length), standing.join(" · ")]);
     return (
       <Row
         key={id}
         title={title}
-        detail={compact(details)
-          .map((detail) => detail.replaceAll(" ", NO_BREAK))
-          .join(`${NO_BREAK}· `)}
+        detail={lines.join(standing.length > 1 ? "\n" : " · ")}
         emblem={<Icon name={emblem} />}
         onPress={() => router.navigate(`/learn/vocabulary/${id}`)}
       />

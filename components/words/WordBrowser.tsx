@@ -4,7 +4,7 @@ import { Box } from "@/components/ui/Box";
 import { Layer } from "@/components/ui/Layer";
 import { Screen, type ScreenProps } from "@/components/ui/Screen";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { SearchProvider, useSearch, useSettledWords } from "@/contexts/SearchContext";
+import { SearchProvider, useSearch, useSettledSearch } from "@/contexts/SearchContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { categoryName } from "@/course/categories";
 import { prepareSearch } from "@/course/search";
@@ -16,7 +16,7 @@ import { WordResults } from "./WordResults";
 
 function CountedScreen(props: ScreenProps): ReactNode {
   const { strings } = usePreferences();
-  return <Screen aside={strings.words.count(useSettledWords().length)} {...props} />;
+  return <Screen aside={strings.words.count(useSettledSearch().words.length)} {...props} />;
 }
 
 /** The list of results is drawn out of sight as soon as a search is `expected`. */
@@ -50,7 +50,6 @@ export function WordBrowser({ scope, opened }: Props): ReactNode {
       <CountedScreen
         title={typeof scope === "string" ? titles[scope] : categoryName(scope, language)}
         backTo={scope === "categories" ? "/learn" : "/learn/vocabulary"}
-
         fixed
       >
         <SearchField onFocus={expectSearch} />

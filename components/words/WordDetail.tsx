@@ -1,5 +1,4 @@
-import { useNavigation } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { SoundHint } from "@/components/audio/SoundHint";
 import { Box, Card } from "@/components/ui/Box";
@@ -10,6 +9,7 @@ import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useStore } from "@/contexts/ProgressContext";
 import { useDates } from "@/hooks/useDates";
+import { useOnBlur } from "@/hooks/useOnBlur";
 import { useNow, useProgress } from "@/hooks/useProgress";
 import { addCards } from "@/rules/deck";
 import { isMastered } from "@/rules/scheduling";
@@ -44,8 +44,7 @@ export function WordDetail({ word }: { word: Word }): ReactNode {
   const card = useProgress("cards")[word.id];
   // A card removed by a slip of the thumb comes back with its history, until the page is left.
   const [removed, setRemoved] = useState<Table<ReviewCard>>({});
-  const navigation = useNavigation();
-  useEffect(() => navigation.addListener("blur", () => setRemoved({})), [navigation]);
+  useOnBlur(() => setRemoved({}));
 
   function remove(): void {
     setRemoved({ ...removed, [word.id]: card });

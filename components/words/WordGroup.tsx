@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { SpokenRow } from "@/components/audio/SpokenRow";
 import { TextButton } from "@/components/ui/Button";
 import { Group, Section } from "@/components/ui/Group";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useStore } from "@/contexts/ProgressContext";
 import { clipOf } from "@/course/clips";
@@ -14,9 +15,11 @@ import type { Word } from "@/types/content";
 /** A short list of words to hear again, all one tap from review. */
 export function WordGroup({ label, words }: { label: string; words: Word[] }): ReactNode {
   const { strings, language } = usePreferences();
+  const { narrow } = useLayout();
   const store = useStore();
   const cards = useProgress("cards");
   const added = words.every(({ id }) => cards[id]);
+  const action = added ? strings.words.inReview : strings.words.addToReview;
   if (words.length === 0) return null;
 
   return (
@@ -25,7 +28,8 @@ export function WordGroup({ label, words }: { label: string; words: Word[] }): R
       aside={
         <TextButton
           icon={added ? "check" : "add"}
-          label={added ? strings.words.inReview : strings.words.addToReview}
+          label={narrow && !added ? strings.add : action}
+          aria-label={action}
           tone={added ? "muted" : "accent"}
           disabled={added}
           onPress={() => store.update(addCards(words.map(({ id }) => id)))}

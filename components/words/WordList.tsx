@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
+import { useSettledSearch } from "@/contexts/SearchContext";
 import { useClearance } from "@/hooks/useClearance";
 import type { Word } from "@/types/content";
 
@@ -16,19 +17,22 @@ const PHONE_KEYBOARD = {
   keyboardShouldPersistTaps: "handled",
 } as const;
 
-type Props = { words: Word[]; selected?: Word; onOpen: (word: Word) => void };
+type Props = { selected?: Word; onOpen: (word: Word) => void };
 
-export function WordList({ words, selected, onOpen }: Props): ReactNode {
+export function WordList({ selected, onOpen }: Props): ReactNode {
+  const { words, newestAt } = useSettledSearch();
   const { largeText } = useLayout();
   const clearance = useClearance();
   const list = useRef<LegendListRef>(null);
   const previous = useRef(words);
   const [firstIndex] = useState(selected ? words.indexOf(selected) : 0);
-  const whole = useDeferredValue(true, false);
+  const listed = useDeferredValue(true, false) ? words : words.slice(0, firstIndex + SCREENFUL);
+  const [listHeight, setListHeight] = useState(0);
 
   // Rows are all of one height, unless large text has to wrap.
   const estimate = useRowHeight();
   const height = largeText ? undefined : estimate;
+  const eagerRows = height ? Math.ceil(listHeight / height) : 0;
 
   // New results start from the best match.
   useEffect(() => {
@@ -38,22 +42,28 @@ export function WordList({ words, selected, onOpen }: Props): ReactNode {
       void list.current.scrollToOffset({ offset: 0, animated: false });
   }, [words]);
 
+  function openAt(index: number): void {
+    const word = newestAt(index);
+    if (word) onOpen(word);
+  }
+
   return (
     <LegendList
       key={height}
       ref={list}
-      data={whole ? words : words.slice(0, firstIndex + SCREENFUL)}
-      extraData={selected}
+      data={listed}
+      extraData={`${selected?.id} ${listed.length} ${eagerRows}`}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       // Equal rows are keyed by place, so that new results change their text and move nothing.
       keyExtractor={({ id }, index) => (height ? String(index) : id)}
       renderItem={({ item, index, data }) => (
         <WordRow
           word={item}
-          index={index}
+          eagerAt={index < eagerRows ? index : undefined}
           height={height}
           selected={item === selected}
           last={index === data.length - 1}
-          onOpen={onOpen}
+          onOpen={() => (index < eagerRows ? openAt(index) : onOpen(item))}
         />
       )}
       estimatedItemSize={estimate}

@@ -8,7 +8,7 @@ import { ScrollingPane } from "@/components/ui/ScrollingPane";
 import { GUTTER } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useSettledWords } from "@/contexts/SearchContext";
+import { useSettledSearch } from "@/contexts/SearchContext";
 import type { Word } from "@/types/content";
 
 import { WordDetail } from "./WordDetail";
@@ -19,7 +19,7 @@ export function WordResults({ opened }: { opened?: Word }): ReactNode {
   const { strings } = usePreferences();
   const router = useRouter();
   const { wide } = useLayout();
-  const words = useSettledWords();
+  const { words } = useSettledSearch();
   const [picked, setPicked] = useState(opened);
   const shown = picked && words.includes(picked) ? picked : words[0];
   const open = wide ? setPicked : ({ id }: Word) => router.navigate(`/learn/vocabulary/word/${id}`);
@@ -34,7 +34,7 @@ export function WordResults({ opened }: { opened?: Word }): ReactNode {
   return (
     <Box grow gap={GUTTER} style={styles.panes}>
       <Box grow>
-        <WordList words={words} selected={wide ? shown : undefined} onOpen={open} />
+        <WordList selected={wide ? shown : undefined} onOpen={open} />
       </Box>
       {wide && (
         <Box grow>

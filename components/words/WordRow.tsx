@@ -45,17 +45,21 @@ function Newest({ index, read }: NewestProps): ReactNode {
 
 type Props = {
   word: Word;
-  index: number;
+  /** For a row in the first screenful: its place, whose newest result it shows at once. */
+  eagerAt?: number;
   /** Without a height the text wraps freely. */
   height?: number;
   selected: boolean;
   last: boolean;
-  onOpen: (word: Word) => void;
+  onOpen: () => void;
 };
 
-export function WordRow({ word, index, height, selected, last, onOpen }: Props): ReactNode {
+export function WordRow({ word, eagerAt, height, selected, last, onOpen }: Props): ReactNode {
+  const { language } = usePreferences();
   const { size, lines } = useMeaningType();
 
+  const show = (read: NewestProps["read"]): ReactNode =>
+    eagerAt === undefined ? read(word, language) : <Newest index={eagerAt} read={read} />;
   return (
     <Box
       row
@@ -67,7 +71,7 @@ export function WordRow({ word, index, height, selected, last, onOpen }: Props):
         grow
         accessibilityLanguage="es"
         aria-current={selected}
-        onPress={() => onOpen(word)}
+        onPress={onOpen}
         style={styles.words}
       >
         <Text
@@ -76,10 +80,10 @@ export function WordRow({ word, index, height, selected, last, onOpen }: Props):
           tone={selected ? "accent" : "ink"}
           numberOfLines={height && 1}
         >
-          <Newest index={index} read={withArticle} />
+          {show(withArticle)}
         </Text>
         <Text size={size} tone="muted" numberOfLines={height && lines}>
-          <Newest index={index} read={meaningOf} />
+          {show(meaningOf)}
         </Text>
       </Touchable>
       <Later>

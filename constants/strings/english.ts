@@ -13,14 +13,18 @@ export const ENGLISH = {
   countOf: (part: number | string, whole: number | string) => `${part} of ${whole}`,
   doneOf: (done: number, total: number) => `${done} of ${total} done`,
   masteredOf: (done: number, total: number) => `${number(done)} of ${number(total)} mastered`,
+  bestOf: (best: number, total: number) => `Best ${best}/${total}`,
+  onDate: (date: string) => `on ${date}`,
   tooLong: (limit: number) => `This field takes at most ${limit} characters.`,
   levelUp: (level: number) => `Level up! You are now level ${level}`,
   badgeEarned: (title: string) => `New badge: ${title}`,
+  add: "Add",
   anotherRound: "Another round",
   back: "Back",
   best: "Best",
   close: "Close",
   continue: "Continue",
+  details: "Details",
   done: "Done",
   examples: "Examples",
   finish: "Finish",
@@ -88,7 +92,7 @@ export const ENGLISH = {
     failed: "The offline copy is not complete. It carries on the next time you open Andén online.",
   },
   storage: {
-    writeFailed: "Your latest progress could not be saved. Check that the device has free space.",
+    writeFailed: "Your latest progress could not be saved. Is the device full?",
     readFailed:
       "Your saved progress could not be read. It is untouched, and what you do now is added to it once it opens.",
     newer:
@@ -109,7 +113,7 @@ export const ENGLISH = {
     playSlowly: (text: string) => `Play ${text} slowly`,
     unavailable: "Audio unavailable",
     muted: "The volume is off. Turn it up to listen",
-    noSound: "No sound? Check that your device is not muted.",
+    noSound: "No sound? Check the volume.",
   },
   listening: {
     bands: { short: "Short and clear", everyday: "Everyday pace", full: "Full speed" },
@@ -121,7 +125,8 @@ export const ENGLISH = {
     submit: "Submit",
     transcript: "Transcript",
     transcriptLocked: "The transcript opens when you submit",
-    readInstead: "You can read the announcement instead. This attempt will then set no best score.",
+    readInstead:
+      "You can read the announcement instead. This attempt will then not count towards your best score.",
     showTranscript: "Read the transcript",
     noBestSet: "You read the transcript, so this sets no best score.",
     plays: (plays: number, rate: string) => `${count(plays, "play")} at ${rate}`,
@@ -141,7 +146,7 @@ export const ENGLISH = {
     practiseTyping: "Practice typing",
     startRound: "Start a round",
     choose: "Choose",
-    chooseTitle: "What to practise",
+    chooseTitle: "Choose the forms",
     choice: (verbs: number, tenses: number, vosotros: boolean) =>
       `${count(verbs, "verb")} · ${count(tenses, "tense")} · ${vosotros ? "with" : "without"} vosotros`,
     tensesAndPersons: "Tenses and persons",
@@ -216,7 +221,7 @@ export const ENGLISH = {
     spellingChange: "The same sound is written [c] before [e] and [i], and [z] before [a] and [o].",
     formsMissed: "Forms to revisit",
     formsTyped: "Forms in this round",
-    practiseMisses: "Practise these",
+    practiseMisses: "Drill these",
     toRevisit: (value: number) => `${count(value, "form")} to revisit`,
     oneRound: "A round of 10",
   },
@@ -232,7 +237,7 @@ export const ENGLISH = {
     clearSearch: "Clear the search",
     noMatch: {
       title: "No word matches",
-      text: "Try fewer letters, or the dictionary form: comer rather than comí. Accents do not matter.",
+      text: "Try fewer letters, or the dictionary form: “comer” rather than “comí”. Accents do not matter.",
     },
     definition: "Definition",
     addToReview: "Add to review",
@@ -277,6 +282,8 @@ export const ENGLISH = {
     wordsSeen: "Words in this round",
     secondLook: "Second look",
     grades: { again: "Again", hard: "Hard", good: "Good", easy: "Easy" },
+    returns: (days: number): string =>
+      days > 1 ? `Back in ${number(days)} days, or tomorrow with Again` : "Back tomorrow",
     changeLast: (grade: string) => `Change last grade (${grade})`,
   },
   quiz: {
@@ -298,7 +305,7 @@ export const ENGLISH = {
   grammar: { takeCheck: (questions: number) => `Take the ${questions}-question check` },
   dialogues: {
     areas: { everyday: "Everyday life", travel: "Travel", work: "At work" },
-    registers: { informal: "informal, with tú", formal: "formal, with usted" },
+    registers: { informal: "with tú", formal: "with usted" },
     lineCount: (value: number) => count(value, "line"),
     keyPhrases: "Key phrases",
     rolePlay: "Role-play",
@@ -310,7 +317,7 @@ export const ENGLISH = {
     yourTurn: "Your turn: say it in Spanish",
     checkYourself: "Said it? Reveal to check",
     reveal: "Reveal",
-    finished: "That's the scene",
+    finished: "End of the scene",
     paidToday: "This dialogue has already earned its points today.",
     otherPart: "Play the other part",
   },

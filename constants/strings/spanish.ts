@@ -14,14 +14,18 @@ export const SPANISH: Strings = {
   countOf: (part, whole) => `${part} de ${whole}`,
   doneOf: (done, total) => `Llevas ${done} de ${total}`,
   masteredOf: (done, total) => `Dominas ${number(done)} de ${number(total)}`,
+  bestOf: (best, total) => `Récord ${best}/${total}`,
+  onDate: (date) => `el ${date}`,
   tooLong: (limit) => `Este campo admite ${limit} caracteres como máximo.`,
   levelUp: (level) => `¡Has subido al nivel ${level}!`,
   badgeEarned: (title) => `Nueva insignia: ${title}`,
+  add: "Añadir",
   anotherRound: "Otra ronda",
   back: "Volver",
   best: "Récord",
   close: "Cerrar",
   continue: "Continuar",
+  details: "Detalles",
   done: "Hecho",
   examples: "Ejemplos",
   finish: "Terminar",
@@ -90,8 +94,7 @@ export const SPANISH: Strings = {
       "La copia sin conexión está incompleta. La descarga continuará la próxima vez que abras Andén con internet.",
   },
   storage: {
-    writeFailed:
-      "No se ha podido guardar tu último avance. Comprueba que queda espacio en el dispositivo.",
+    writeFailed: "No se ha podido guardar tu progreso. ¿Queda espacio?",
     readFailed:
       "No se ha podido leer tu progreso. Sigue intacto, y lo que hagas ahora se añadirá cuando se abra.",
     newer:
@@ -282,7 +285,9 @@ export const SPANISH: Strings = {
     showAnswer: "Ver la respuesta",
     wordsSeen: "Palabras de la ronda",
     secondLook: "Segunda vuelta",
-    grades: { again: "Otra vez", hard: "Difícil", good: "Bien", easy: "Fácil" },
+    grades: { again: "Repetir", hard: "Difícil", good: "Bien", easy: "Fácil" },
+    returns: (days) =>
+      days > 1 ? `Vuelve en ${number(days)} días; con Repetir, mañana` : "Vuelve mañana",
     changeLast: (grade) => `Cambiar la última nota (${grade})`,
   },
   quiz: {
@@ -304,7 +309,7 @@ export const SPANISH: Strings = {
   grammar: { takeCheck: (questions) => `Hacer la prueba de ${questions} preguntas` },
   dialogues: {
     areas: { everyday: "Vida diaria", travel: "De viaje", work: "En el trabajo" },
-    registers: { informal: "informal, de tú", formal: "formal, de usted" },
+    registers: { informal: "de tú", formal: "de usted" },
     lineCount: (value) => count(value, "turno"),
     keyPhrases: "Frases clave",
     rolePlay: "Actuar",

@@ -4,7 +4,7 @@ import { explainsItself } from "../options";
 import { deal, type Random, shuffle } from "../random";
 import { fold } from "../text";
 
-export const BUILDER_WORDS = 10;
+const BUILDER_WORDS = 10;
 export const HINT_COST = 5;
 
 export type Puzzle = {

@@ -49,7 +49,7 @@ test("role-play speaks the other part and hides the learner's until Reveal", asy
     await expect.poll(() => clipsHeard(page)).toEqual(CLIPS.slice(0, index + 1));
     await button(page, "Next").click();
   }
-  await expect(heading(page, "That's the scene")).toBeVisible();
+  await expect(heading(page, "End of the scene")).toBeVisible();
   await expectSaved(page, {
     stats: { totalPoints: 10 },
     dialogues: { cafe: { rolePlayed: true } },

@@ -33,7 +33,8 @@ test("answers and the order of their options outlast a reload", async ({ page })
 test("a worse attempt pays its points and leaves the best score", async ({ page }) => {
   await open(page, EXERCISE_ADDRESS);
   await submitAnswers(page, 1);
-  await expect(text(page, "New best")).toBeVisible();
+  await expect(text(page, "2/3")).toBeVisible();
+  await expect(text(page, "New best")).toBeHidden();
   const temptation = FIRST.notes.at(FIRST.answerIndex - 1).en;
   await expect(text(page, temptation.replace(/[[\]]/g, ""))).toBeVisible();
 

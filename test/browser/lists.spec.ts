@@ -2,7 +2,7 @@ import { LESSONS } from "@/course/lessons";
 
 import { open, settle } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { button, heading, row } from "./support/screen";
+import { button, heading, row, text } from "./support/screen";
 
 test("a list that is covered while it scrolls draws no more rows than before", async ({ page }) => {
   await open(page, "/learn/lessons");
@@ -18,6 +18,18 @@ test("a list that is covered while it scrolls draws no more rows than before", a
   expect(await page.getByText("Not started").count()).toBeLessThan(LESSONS.length / 2);
   await button(page, "Close").click();
   await expect(row(page, LESSONS[22].titleEn)).toBeInViewport();
+});
+
+test("a row that was the last result loses its round corners when more follow", async ({
+  page,
+}) => {
+  await open(page, "/learn/vocabulary/all");
+  const first = row(page, "menor").locator("..");
+  await page.getByRole("searchbox").fill("menor");
+  await expect(text(page, "1 word")).toBeVisible();
+  await expect(first).toHaveCSS("border-bottom-left-radius", "16px");
+  await page.getByRole("searchbox").press("Backspace");
+  await expect(first).toHaveCSS("border-bottom-left-radius", "0px");
 });
 
 test("the list of lessons opens at the current one", async ({ page }) => {

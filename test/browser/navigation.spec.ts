@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { open, reload } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { button, heading, radio, row, tab, text } from "./support/screen";
+import { button, heading, press, radio, row, tab, text } from "./support/screen";
 
 const HOME = /^Buen[oa]s /;
 
@@ -40,6 +40,20 @@ test("a section opened from Home has a clean address, and Back returns Home", as
   await expect.soft(page).toHaveURL("/learn/grammar");
   await page.goBack();
   await expectAt(page, "/", HOME);
+});
+
+test("a verb in a listening result opens its table, and the result is still there after", async ({
+  page,
+}) => {
+  await open(page, "/listen/metro_closure");
+  for (let question = 0; question < 4; question += 1) await press(page, "1", "Enter");
+  await button(page, / · estar$/)
+    .first()
+    .click();
+  await expectAt(page, "/verb/estar", "Verbs");
+  await expect(tab(page, "Futuro")).toHaveAttribute("aria-selected", "true");
+  await button(page, "Back").click();
+  await expect(button(page, "Next exercise")).toBeVisible();
 });
 
 test("Back does not leave a dialog over another screen", async ({ page }) => {

@@ -7,13 +7,14 @@ import { LESSONS, WORD_IDS } from "@/course/lessons";
 import { EXERCISES } from "@/course/listening";
 import { CELLS } from "@/course/verbs";
 import { gradeCard } from "@/rules/deck";
+import { finishDialogue } from "@/rules/dialogues";
 import { finishGame, GAMES } from "@/rules/games/topScores";
+import { answerCheck } from "@/rules/grammar";
 import { finishStep } from "@/rules/lessons";
 import { submitAttempt } from "@/rules/listening";
 import { typeForm } from "@/rules/mastery";
 import { answerQuestion } from "@/rules/quizzes";
 import { newCard } from "@/rules/scheduling";
-import { answerCheck, finishDialogue } from "@/rules/study";
 import type { BadgeRule } from "@/types/content";
 
 import { attemptAt } from "./attempts";

@@ -2,12 +2,12 @@
 import { range, uniq, windowed } from "es-toolkit";
 
 import { VOCABULARY } from "@/course/vocabulary";
-import { dateKey } from "@/rules/calendar";
+import { dateKey, dayNumber } from "@/rules/calendar";
 import { pointsPerDay } from "@/rules/history";
 import { answerQuestion, dailyQuiz } from "@/rules/quizzes";
 import { newCard, schedule } from "@/rules/scheduling";
 import { visibleStreak } from "@/rules/streak";
-import { dayNumber, wordOfTheDay } from "@/rules/words";
+import { wordOfTheDay } from "@/rules/words";
 
 import { Learner } from "./Learner";
 

@@ -38,6 +38,7 @@ describe("marks", () => {
     const record = submit(new Learner(), attemptAt(exercise, 2));
     expect(markAttempt(exercise, attemptAt(exercise, 2), record, NOON).newBest).toBe(false);
     expect(markAttempt(exercise, perfect, record, NOON).newBest).toBe(true);
+    expect(markAttempt(exercise, perfect, undefined, NOON).newBest).toBe(false);
   });
 
   test("an attempt that read the transcript pays, but sets no best", () => {

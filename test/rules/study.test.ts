@@ -1,5 +1,6 @@
 import { TOPICS } from "@/course/grammar";
-import { answerCheck, finishDialogue, readGuide, speakingMilliseconds } from "@/rules/study";
+import { finishDialogue, speakingMilliseconds } from "@/rules/dialogues";
+import { answerCheck, readGuide } from "@/rules/grammar";
 
 import { Learner } from "./Learner";
 

@@ -64,7 +64,7 @@ test("check 3: a third Good gives 15 days, and the card is no longer due", async
   await open("/", { cards: { arbol: card({ repetitions: 2, intervalDays: 6 }) } });
   await press("Due cards: 1");
   await press("Show answer");
-  expect(control("Good")).toHaveTextContent(/15 days/);
+  expect(text("Back in 15 days, or tomorrow with Again")).toBeOnTheScreen();
   await press("Good");
   expect((await saved()).cards.arbol).toMatchObject({
     intervalDays: 15,

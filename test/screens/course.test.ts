@@ -6,9 +6,10 @@ import { LESSONS } from "@/course/lessons";
 import { EXERCISES } from "@/course/listening";
 import { getById } from "@/course/lookup";
 import { VOCABULARY } from "@/course/vocabulary";
+import { dayNumber } from "@/rules/calendar";
 import { lessonQuiz } from "@/rules/quizzes";
 import { seededRandom } from "@/rules/random";
-import { dayNumber, withArticle, wordOfTheDay } from "@/rules/words";
+import { withArticle, wordOfTheDay } from "@/rules/words";
 import type { Lesson } from "@/types/content";
 
 import {
@@ -164,7 +165,7 @@ describe("the lessons", () => {
     expect(heading("End of the line")).toBeOnTheScreen();
     expect((await saved()).lessons[last.id].status).toBe("done");
     await press("Done");
-    expect(heading("Course 100%")).toBeOnTheScreen();
+    expect(text("Course 100%")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Continue" })).toBeNull();
   });
 

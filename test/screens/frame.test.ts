@@ -3,7 +3,8 @@ import { useColorScheme } from "react-native";
 
 import { PALETTES } from "@/constants/palette";
 import { VOCABULARY } from "@/course/vocabulary";
-import { dayNumber, wordOfTheDay } from "@/rules/words";
+import { dayNumber } from "@/rules/calendar";
+import { wordOfTheDay } from "@/rules/words";
 
 import {
   announcements,

@@ -75,6 +75,9 @@ describe("an exercise", () => {
 
   test("a worse attempt explains its miss and leaves the best score alone", async () => {
     await open(ADDRESS);
+    await submitExercise(exercise, 2);
+    expect(text("New best")).toBeNull();
+    await press("Try again");
     await submitExercise(exercise, 1);
     expect(text("New best")).toBeOnTheScreen();
     await press("Try again");

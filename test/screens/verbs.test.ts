@@ -173,7 +173,7 @@ describe("a round", () => {
     await press(`Play ${missed.form}`);
     expect(device.speaker.audible).toEqual([clipOf.cell(missed)]);
 
-    await press("Practise these");
+    await press("Drill these");
     expect(await conjugate(1)).toEqual([missed]);
     expect(text("Full marks")).toBeOnTheScreen();
   });
@@ -210,6 +210,6 @@ test("a tense guide pays for its first reading only", async () => {
   await open("/learn/verbs/guide/condicional");
   await press("Mark as read");
   await restart("/learn/verbs/guide/condicional");
-  await press("Mark as read");
+  await press("Done");
   expect(await savedPoints()).toBe(5);
 });

@@ -7,14 +7,15 @@ import { CELLS } from "@/course/verbs";
 import type { ProgressStore } from "@/device/ProgressStore";
 import { dateKey } from "@/rules/calendar";
 import { addCards, gradeCard } from "@/rules/deck";
+import { finishDialogue } from "@/rules/dialogues";
 import { finishGame, GAMES } from "@/rules/games/topScores";
+import { answerCheck, readGuide } from "@/rules/grammar";
 import { finishStep, pendingLesson, stepsDoneOf } from "@/rules/lessons";
 import { newAttempt, submitAttempt, withHeard } from "@/rules/listening";
 import { typeForm } from "@/rules/mastery";
 import { answerDaily } from "@/rules/quizzes";
 import type { Random } from "@/rules/random";
 import { GRADES } from "@/rules/scheduling";
-import { answerCheck, finishDialogue, readGuide } from "@/rules/study";
 
 import { record, RIGHT_ANSWER } from "./stores";
 

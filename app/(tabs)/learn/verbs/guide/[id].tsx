@@ -5,12 +5,20 @@ import { Guide } from "@/components/grammar/Guide";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { GUIDES } from "@/course/guides";
 import { useLeave } from "@/hooks/useLeave";
+import { useProgress } from "@/hooks/useProgress";
 import { useRouteItem } from "@/hooks/useRouteItem";
 
 export default function GuideRoute(): ReactNode {
   const { strings } = usePreferences();
   const leave = useLeave("/learn/verbs");
   const guide = useRouteItem(GUIDES);
+  const read = useProgress("guides");
   if (!guide) return <NotFound />;
-  return <Guide guide={guide} onFinish={leave} finishLabel={strings.verbs.markRead} />;
+  return (
+    <Guide
+      guide={guide}
+      onFinish={leave}
+      finishLabel={read[guide.id] ? strings.done : strings.verbs.markRead}
+    />
+  );
 }

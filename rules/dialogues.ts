@@ -1,28 +1,10 @@
-import type { GrammarTopic } from "@/types/content";
+import type { Dialogue, Language } from "@/types/content";
 
 import type { Activity } from "./activity";
 import { dateKey } from "./calendar";
 import { POINTS } from "./points";
-import { answerQuestion, scoreOf } from "./quizzes";
-
-/** `results` ends with this answer. The last one of a check also sets the topic's best score. */
-export function answerCheck({ id, questions }: GrammarTopic, results: boolean[]): Activity {
-  return (progress, now) => {
-    const outcome = answerQuestion("grammar", id, results[results.length - 1])(progress, now);
-    if (results.length < questions.length) return outcome;
-    const best = Math.max(scoreOf(results), progress.grammar[id]?.best ?? 0);
-    return { ...outcome, changes: { grammar: { [id]: { best, total: questions.length } } } };
-  };
-}
-
-export function readGuide(id: string): Activity {
-  return ({ guides }, now) => ({
-    kind: "grammar",
-    refId: id,
-    points: guides[id] ? 0 : POINTS.guide,
-    changes: { guides: { [id]: guides[id] ?? { readAt: now.getTime() } } },
-  });
-}
+import { fold } from "./text";
+import { withoutLead } from "./words";
 
 export function finishDialogue(id: string, rolePlayed: boolean): Activity {
   return ({ dialogues }, now) => {
@@ -37,6 +19,17 @@ export function finishDialogue(id: string, rolePlayed: boolean): Activity {
       changes: { dialogues: { [id]: { paidDates, rolePlayed: rolePlayed || before.rolePlayed } } },
     };
   };
+}
+
+/** Each speaker with their role, unless it only repeats their name: Camarero, un camarero. */
+export function castOf(
+  { speakers, roles }: Dialogue,
+  language: Language
+): { speaker: string; role?: string }[] {
+  return speakers.map((speaker, index) => {
+    const role = roles[index][language];
+    return withoutLead(fold(role)) === fold(speaker) ? { speaker } : { speaker, role };
+  });
 }
 
 /** Time to think of a role-play line and say it at a learner's pace. */
