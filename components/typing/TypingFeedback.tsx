@@ -81,7 +81,7 @@ export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict
     <Appear style={{ gap: short ? 6 : 10 }}>
       <VerdictLine
         kind={kind}
-        size={short ? "body" : "title"}
+        size={short || reason.length > 21 ? "body" : "title"}
         text={`${strings.verdicts[kind]}: ${reason}`}
         answer={form}
         centred

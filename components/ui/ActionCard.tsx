@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, borderRadius: RADIUS.sheet, paddingHorizontal: 20, paddingVertical: 16 },
   tightCard: { borderRadius: 28, paddingHorizontal: 14, paddingVertical: 10 },
   feedback: { flexGrow: 0 },
-  pane: { flex: 1 },
+  pane: { flex: 1, alignSelf: "stretch" },
   middle: { flexGrow: 1, justifyContent: "center" },
 });

@@ -76,5 +76,5 @@ export function ScoreCard({ score, total, detail, compact, children }: Props): R
 
 const styles = StyleSheet.create({
   card: { columnGap: 18, paddingVertical: 12 },
-  words: { flexGrow: 1, flexBasis: 160 },
+  words: { flexGrow: 1, flexBasis: 136 },
 });
