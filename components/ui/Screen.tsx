@@ -120,7 +120,7 @@ export function Screen({
                 </ScrollView>
               </Box>
             )}
-            <Box grow style={split && styles.panes}>
+            <Box grow style={split && [styles.panes, styles.page]}>
               {content}
               {footer}
             </Box>
