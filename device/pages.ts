@@ -28,9 +28,10 @@ export function pagesTouched(progress: Progress, changes: Changes): [string, Cha
     const pages = new Map(
       changedIds.map((id) => [pageOf(name, id), {} as Record<string, unknown>])
     );
-    for (const [id, row] of Object.entries(progress[name])) {
+    const table: Record<string, unknown> = progress[name];
+    for (const id in table) {
       const page = pages.get(pageOf(name, id));
-      if (page) page[id] = row;
+      if (page) page[id] = table[id];
     }
     return [...pages].map(([page, rows]): [string, Changes] => [
       `anden/${name}/${page}`,

@@ -5,6 +5,7 @@ import { Box } from "@/components/ui/Box";
 import { Panes } from "@/components/ui/Grid";
 import { Group, Section } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
+import { Later } from "@/components/ui/Later";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { StatusMark } from "@/components/ui/StatusMark";
@@ -55,10 +56,10 @@ export function DialogueList(): ReactNode {
     >
       <Panes>
         {area("everyday")}
-        <>
+        <Later>
           {area("travel")}
           {area("work")}
-        </>
+        </Later>
       </Panes>
     </Screen>
   );

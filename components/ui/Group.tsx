@@ -1,5 +1,5 @@
 import { chunk } from "es-toolkit/array/chunk";
-import { Children, Fragment, type ReactNode } from "react";
+import { Children, Fragment, type ReactNode, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
@@ -8,6 +8,9 @@ import { useLayout } from "@/contexts/LayoutContext";
 import { Box, Hairline } from "./Box";
 import { Panes } from "./Grid";
 import { Label } from "./Text";
+
+/** A longer group draws the rest of its rows a frame later. */
+const SCREENFUL = 11;
 
 type SectionProps = { label: string; aside?: ReactNode; children: ReactNode };
 
@@ -27,9 +30,11 @@ export function Section({ label, aside, children }: SectionProps): ReactNode {
 
 /** Rows on one card, with a hairline between each two. */
 export function Group({ children }: { children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children);
+  const whole = useDeferredValue(true, rows.length <= SCREENFUL);
   return (
     <Box fill="card" style={styles.group}>
-      {Children.toArray(children).map((row, index) => (
+      {(whole ? rows : rows.slice(0, SCREENFUL)).map((row, index) => (
         <Fragment key={index}>
           {index > 0 && <Hairline />}
           {row}
