@@ -6,7 +6,7 @@ import { sampleLearner } from "@/dev/sampleLearners";
 import { SCENES } from "@/dev/screenshots/scenes";
 import { applyChanges } from "@/rules/changes";
 
-import { open, TODAY } from "./support/app";
+import { open, settle, TODAY } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 const learner = once(() => sampleLearner("weeks", new Date(TODAY)));
@@ -22,6 +22,7 @@ for (const { name, address, given = {}, reach } of SCENES) {
       await page.emulateMedia({ colorScheme });
       await open(page, address, applyChanges(learner(), given));
       await reach?.(page, ENGLISH);
+      await settle(page);
       // The app has no frames, so axe need not open a second page to gather their results.
       const axe = new AxeBuilder({ page }).setLegacyMode();
       const { violations } = await axe.options({ resultTypes: ["violations"] }).analyze();

@@ -47,9 +47,7 @@ test("a verb in a listening result opens its table, and the result is still ther
 }) => {
   await open(page, "/listen/metro_closure");
   for (let question = 0; question < 4; question += 1) await press(page, "1", "Enter");
-  await button(page, / · estar$/)
-    .first()
-    .click();
+  await button(page, "estará · estar").click();
   await expectAt(page, "/verb/estar", "Verbs");
   await expect(tab(page, "Futuro")).toHaveAttribute("aria-selected", "true");
   await button(page, "Back").click();

@@ -17,7 +17,7 @@ const PROMPTS_AND_ANSWERS = VOCABULARY.words.flatMap((word) => [
 
 /** Matches whatever someone who knows every word would take for the answer. */
 export function answerTo(question: string) {
-  const answers = PROMPTS_AND_ANSWERS.filter(([asked]) => asked === question);
+  const answers = PROMPTS_AND_ANSWERS.filter(([asked]) => asked === question.replace(/\s/g, " "));
   return new RegExp(`^(${answers.map(([, answer]) => escapeRegExp(answer)).join("|")})$`);
 }
 

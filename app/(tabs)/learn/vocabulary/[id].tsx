@@ -6,14 +6,16 @@ import { WordBrowser } from "@/components/words/WordBrowser";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
 import { CATEGORIES } from "@/course/categories";
 import { findById } from "@/course/lookup";
+import { useVisitNumber } from "@/hooks/useVisitNumber";
 
 export default function WordListRoute(): ReactNode {
   const { id } = useLocalSearchParams();
+  const visit = useVisitNumber();
   const scope = id === "all" ? id : findById(CATEGORIES, id);
   if (!scope) return <NotFound />;
   return (
     <VocabularyProvider>
-      <WordBrowser scope={scope} />
+      <WordBrowser key={visit} scope={scope} />
     </VocabularyProvider>
   );
 }
