@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Review } from "@/components/review/Review";
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
+
+const Review = lazyScreen("Review");
 
 export default function ReviewRoute(): ReactNode {
   return (

@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { Typing } from "@/components/typing/Typing";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { roundAt } from "@/course/typingRounds";
 import { useLeave } from "@/hooks/useLeave";
 import { useTypingChoice } from "@/hooks/useTypingChoice";
+
+const Typing = lazyScreen("Typing");
 
 export default function TypingRoute(): ReactNode {
   const { strings } = usePreferences();

@@ -1,27 +1,19 @@
-import { createContext, type ReactNode, useEffect, useState } from "react";
+import { createContext, type ReactNode } from "react";
 
 import type { Vocabulary } from "@/types/content";
 
+import { useLoaded } from "./useLoaded";
 import { useProvided } from "./useProvided";
 
 const VocabularyContext = createContext<Vocabulary | undefined>(undefined);
 
-let loaded: Vocabulary | undefined;
-
-async function loadVocabulary(): Promise<Vocabulary> {
-  loaded = (await import("@/course/vocabulary")).VOCABULARY;
-  return loaded;
+async function importVocabulary(): Promise<Vocabulary> {
+  return (await import("@/course/vocabulary")).VOCABULARY;
 }
 
-/** Loads the words on first use. Suspense is avoided: it holds a fallback for at least 300 ms. */
+/** Loads the words on first use. */
 export function VocabularyProvider({ children }: { children: ReactNode }): ReactNode {
-  const [vocabulary, setVocabulary] = useState<Vocabulary | Error | undefined>(loaded);
-
-  useEffect(() => {
-    if (!vocabulary) loadVocabulary().then(setVocabulary, setVocabulary);
-  }, [vocabulary]);
-
-  if (vocabulary instanceof Error) throw vocabulary;
+  const vocabulary = useLoaded(importVocabulary);
   return vocabulary && <VocabularyContext value={vocabulary}>{children}</VocabularyContext>;
 }
 

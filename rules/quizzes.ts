@@ -10,6 +10,9 @@ import { POINTS } from "./points";
 import { makeQuestion, type Question, type QuestionType, questionTypesFor } from "./questions";
 import { deal, type Random, seededRandom, shuffle } from "./random";
 
+export const QUIZ_MODES = ["quick", "daily", "smart"] as const;
+export type QuizMode = (typeof QUIZ_MODES)[number];
+
 export const QUIZ_LENGTH = 10;
 export const FEWEST_SMART_CARDS = 4;
 const DAILY_QUIZZES_KEPT = 7;

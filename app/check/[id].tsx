@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { GrammarCheck } from "@/components/grammar/GrammarCheck";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { TOPICS } from "@/course/grammar";
 import { useLeave } from "@/hooks/useLeave";
 import { useRouteItem } from "@/hooks/useRouteItem";
+
+const GrammarCheck = lazyScreen("GrammarCheck");
 
 export default function CheckRoute(): ReactNode {
   const { strings } = usePreferences();

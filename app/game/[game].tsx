@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { GameScreen } from "@/components/games/GameScreen";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
 import { GAMES } from "@/rules/games/topScores";
+
+const GameScreen = lazyScreen("GameScreen");
 
 export default function GameRoute(): ReactNode {
   const parameters = useLocalSearchParams();

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { LessonScreen } from "@/components/lessons/LessonScreen";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
 import { LESSONS } from "@/course/lessons";
 import { useRouteItem } from "@/hooks/useRouteItem";
+
+const LessonScreen = lazyScreen("LessonScreen");
 
 export default function LessonRoute(): ReactNode {
   const lesson = useRouteItem(LESSONS);

@@ -1,12 +1,14 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { Listening } from "@/components/listening/Listening";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { EXERCISES } from "@/course/listening";
 import { useLeave } from "@/hooks/useLeave";
 import { useRouteItem } from "@/hooks/useRouteItem";
+
+const Listening = lazyScreen("Listening");
 
 export default function ListenRoute(): ReactNode {
   const { strings } = usePreferences();

@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { PracticeQuiz, QUIZ_MODES } from "@/components/quiz/PracticeQuiz";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
+import { QUIZ_MODES } from "@/rules/quizzes";
+
+const PracticeQuiz = lazyScreen("PracticeQuiz");
 
 export default function QuizRoute(): ReactNode {
   const parameters = useLocalSearchParams();

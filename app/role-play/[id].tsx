@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 
-import { RolePlay } from "@/components/dialogues/RolePlay";
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { DIALOGUES } from "@/course/dialogues";
 import { useLeave } from "@/hooks/useLeave";
 import { useRouteItem } from "@/hooks/useRouteItem";
+
+const RolePlay = lazyScreen("RolePlay");
 
 export default function RolePlayRoute(): ReactNode {
   const { strings } = usePreferences();

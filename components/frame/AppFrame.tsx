@@ -6,7 +6,9 @@ import { type ReactNode, useEffect } from "react";
 import { Box } from "@/components/ui/Box";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { offlineCopy } from "@/device/offlineCopy";
+import { useAfterRest } from "@/hooks/useAfterRest";
 
+import { prepareScreens } from "./lazyScreen";
 import { Notices } from "./Notices";
 import { RouteShield } from "./RouteShield";
 import { ToastView } from "./ToastView";
@@ -20,6 +22,7 @@ export function AppFrame(): ReactNode {
     hideSplash();
     offlineCopy.start();
   }, []);
+  useAfterRest(prepareScreens);
 
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colours.page } }}>

@@ -8,15 +8,12 @@ import { freshSeed } from "@/device/seed";
 import { useLeave } from "@/hooks/useLeave";
 import { dateKey } from "@/rules/calendar";
 import type { Question } from "@/rules/questions";
-import { dailyQuiz, quickQuiz, smartQuiz } from "@/rules/quizzes";
+import { dailyQuiz, quickQuiz, type QuizMode, smartQuiz } from "@/rules/quizzes";
 import { seededRandom } from "@/rules/random";
 import type { Vocabulary } from "@/types/content";
 import type { DateKey, Progress } from "@/types/progress";
 
 import { Quiz } from "./Quiz";
-
-export const QUIZ_MODES = ["quick", "daily", "smart"] as const;
-type QuizMode = (typeof QUIZ_MODES)[number];
 
 type Paper = { seed: number; questions: Question[]; daily?: { date: DateKey; results: boolean[] } };
 

@@ -1,1 +1,3 @@
-export { LessonList as default } from "@/components/lessons/LessonList";
+import { lazyScreen } from "@/components/frame/lazyScreen";
+
+export default lazyScreen("LessonList");

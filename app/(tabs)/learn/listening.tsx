@@ -1,1 +1,3 @@
-export { ListeningList as default } from "@/components/listening/ListeningList";
+import { lazyScreen } from "@/components/frame/lazyScreen";
+
+export default lazyScreen("ListeningList");

@@ -1,12 +1,14 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import { DialoguePage } from "@/components/dialogues/DialoguePage";
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { DIALOGUES } from "@/course/dialogues";
 import { useLeave } from "@/hooks/useLeave";
 import { useRouteItem } from "@/hooks/useRouteItem";
+
+const DialoguePage = lazyScreen("DialoguePage");
 
 export default function DialogueRoute(): ReactNode {
   const { strings } = usePreferences();

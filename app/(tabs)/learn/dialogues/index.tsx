@@ -1,1 +1,3 @@
-export { DialogueList as default } from "@/components/dialogues/DialogueList";
+import { lazyScreen } from "@/components/frame/lazyScreen";
+
+export default lazyScreen("DialogueList");

@@ -1,10 +1,12 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { TopicPage } from "@/components/grammar/TopicPage";
 import { TOPICS } from "@/course/grammar";
 import { useRouteItem } from "@/hooks/useRouteItem";
+
+const TopicPage = lazyScreen("TopicPage");
 
 export default function TopicRoute(): ReactNode {
   const router = useRouter();

@@ -1,1 +1,3 @@
-export { TopicList as default } from "@/components/grammar/TopicList";
+import { lazyScreen } from "@/components/frame/lazyScreen";
+
+export default lazyScreen("TopicList");

@@ -1,1 +1,3 @@
-export { ChooseForms as default } from "@/components/verbs/ChooseForms";
+import { lazyScreen } from "@/components/frame/lazyScreen";
+
+export default lazyScreen("ChooseForms");

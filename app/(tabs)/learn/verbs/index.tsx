@@ -1,1 +1,3 @@
-export { VerbList as default } from "@/components/verbs/VerbList";
+import { lazyScreen } from "@/components/frame/lazyScreen";
+
+export default lazyScreen("VerbList");

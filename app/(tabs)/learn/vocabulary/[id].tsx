@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { WordBrowser } from "@/components/words/WordBrowser";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
 import { CATEGORIES } from "@/course/categories";
 import { findById } from "@/course/lookup";
 import { useVisitNumber } from "@/hooks/useVisitNumber";
+
+const WordBrowser = lazyScreen("WordBrowser");
 
 export default function WordListRoute(): ReactNode {
   const { id } = useLocalSearchParams();

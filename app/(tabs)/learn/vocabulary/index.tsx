@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 
-import { WordBrowser } from "@/components/words/WordBrowser";
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
+
+const WordBrowser = lazyScreen("WordBrowser");
 
 export default function VocabularyRoute(): ReactNode {
   return (

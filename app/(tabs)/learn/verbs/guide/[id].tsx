@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { NotFound } from "@/components/frame/NotFound";
-import { Guide } from "@/components/grammar/Guide";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { GUIDES } from "@/course/guides";
 import { useLeave } from "@/hooks/useLeave";
 import { useProgress } from "@/hooks/useProgress";
 import { useRouteItem } from "@/hooks/useRouteItem";
+
+const Guide = lazyScreen("Guide");
 
 export default function GuideRoute(): ReactNode {
   const { strings } = usePreferences();

@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { WordPage } from "@/components/words/WordPage";
+import { lazyScreen } from "@/components/frame/lazyScreen";
 import { VocabularyProvider } from "@/contexts/VocabularyContext";
+
+const WordPage = lazyScreen("WordPage");
 
 export default function WordRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,0 +1,21 @@
+// Every screen but the five tabs. On the web they and their libraries are a bundle of their own.
+export { DialogueList } from "./dialogues/DialogueList";
+export { DialoguePage } from "./dialogues/DialoguePage";
+export { RolePlay } from "./dialogues/RolePlay";
+export { GameScreen } from "./games/GameScreen";
+export { GrammarCheck } from "./grammar/GrammarCheck";
+export { Guide } from "./grammar/Guide";
+export { TopicList } from "./grammar/TopicList";
+export { TopicPage } from "./grammar/TopicPage";
+export { LessonList } from "./lessons/LessonList";
+export { LessonScreen } from "./lessons/LessonScreen";
+export { Listening } from "./listening/Listening";
+export { ListeningList } from "./listening/ListeningList";
+export { PracticeQuiz } from "./quiz/PracticeQuiz";
+export { Review } from "./review/Review";
+export { Typing } from "./typing/Typing";
+export { ChooseForms } from "./verbs/ChooseForms";
+export { VerbList } from "./verbs/VerbList";
+export { VerbPage } from "./verbs/VerbPage";
+export { WordBrowser } from "./words/WordBrowser";
+export { WordPage } from "./words/WordPage";
