@@ -1,64 +1,55 @@
-import {
-  createContext,
-  type ReactNode,
-  useDeferredValue,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from "react";
+import { createContext, type ReactNode, startTransition, useRef, useState } from "react";
 
 import { searchWords } from "@/course/search";
+import { Signal } from "@/device/Signal";
 import { fold } from "@/rules/text";
 import type { Word } from "@/types/content";
 
 import { useProvided } from "./useProvided";
 import { useVocabulary } from "./VocabularyContext";
 
+type Outcome = { query: string; matches?: Word[] };
+
 type Search = {
+  /** The query and its words, which follow a keystroke by a frame because lists are slow to redraw. */
   query: string;
-  setQuery: (query: string) => void;
-  searching: boolean;
   words: Word[];
+  search: (query: string) => void;
+  /** Reports a keystroke at once, for the little that is redrawn in its own frame. */
+  subscribe: Signal["subscribe"];
+  newestWords: () => Word[];
+  isSearching: () => boolean;
 };
 
-type Settled = { words: Word[]; newestAt: (index: number) => Word | undefined };
-
 const SearchContext = createContext<Search | undefined>(undefined);
-const SettledContext = createContext<Settled | undefined>(undefined);
+
+type Props = { listed: Word[]; children: ReactNode };
 
 /** `listed` stands while the field is empty. A search always covers every word. */
-export function SearchProvider({
-  listed,
-  children,
-}: {
-  listed: Word[];
-  children: ReactNode;
-}): ReactNode {
+export function SearchProvider({ listed, children }: Props): ReactNode {
   const vocabulary = useVocabulary();
-  const [query, setQuery] = useState("");
-  const searching = fold(query) !== "";
-  const words = searching ? searchWords(vocabulary.words, query) : listed;
-  const newest = useRef(words);
-  useLayoutEffect(() => {
-    newest.current = words;
-  }, [words]);
-  const settled: Settled = {
-    words: useDeferredValue(words),
-    newestAt: (index) => newest.current.at(index),
+  const [typed] = useState(() => new Signal());
+  const [settled, settle] = useState<Outcome>({ query: "" });
+  const newest = useRef<Word[]>(undefined);
+
+  function search(query: string): void {
+    const matches = fold(query) === "" ? undefined : searchWords(vocabulary.words, query);
+    newest.current = matches;
+    typed.notify();
+    startTransition(() => settle({ query, matches }));
+  }
+
+  const value: Search = {
+    query: settled.query,
+    words: settled.matches ?? listed,
+    search,
+    subscribe: typed.subscribe,
+    newestWords: () => newest.current ?? listed,
+    isSearching: () => newest.current !== undefined,
   };
-  return (
-    <SearchContext value={{ query, setQuery, searching, words }}>
-      <SettledContext value={settled}>{children}</SettledContext>
-    </SearchContext>
-  );
+  return <SearchContext value={value}>{children}</SearchContext>;
 }
 
-/** Redraws within the keystroke's own frame, so it is for the field and bare text alone. */
 export function useSearch(): Search {
   return useProvided(SearchContext, "SearchProvider");
-}
-
-/** The same results a frame later, for whatever is slow to redraw. */
-export function useSettledSearch(): Settled {
-  return useProvided(SettledContext, "SearchProvider");
 }

@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { Box } from "@/components/ui/Box";
 import { IconButton } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { Later } from "@/components/ui/Later";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { GAP } from "@/constants/layout";
@@ -13,70 +12,53 @@ import { usePreferences } from "@/contexts/PreferencesContext";
 import { useSearch } from "@/contexts/SearchContext";
 import { LONGEST_QUERY } from "@/course/search";
 
-type Props = { onFocus: () => void };
-
-function Query({ onFocus }: Props): ReactNode {
+/** The field holds its own text, so that typing never waits for a redraw. */
+export function SearchField({ onFocus }: { onFocus: () => void }): ReactNode {
   const { strings } = usePreferences();
   const { narrow, largeText } = useLayout();
+  const { query, search } = useSearch();
+  const field = useRef<TextInput>(null);
   const size = narrow ? "body" : "title";
-  const { query, setQuery } = useSearch();
-  return (
-    <TextField
-      role="searchbox"
-      aria-label={strings.words.search}
-      placeholder={strings.words.searchHint}
-      size={largeText ? "caption" : size}
-      value={query}
-      maxLength={LONGEST_QUERY}
-      enterKeyHint="search"
-      onFocus={onFocus}
-      onChangeText={setQuery}
-      style={styles.field}
-    />
-  );
-}
 
-function ClearButton(): ReactNode {
-  const { strings } = usePreferences();
-  const { query, setQuery } = useSearch();
-  return (
-    query !== "" && (
-      <Later>
-        <IconButton
-          icon="close"
-          label={strings.words.clearSearch}
-          tone="muted"
-          keepsFocus
-          onPress={() => setQuery("")}
-          style={styles.clear}
-        />
-      </Later>
-    )
-  );
-}
+  function clear(): void {
+    field.current?.clear();
+    search("");
+  }
 
-function LimitNote(): ReactNode {
-  const { strings } = usePreferences();
-  return (
-    useSearch().query.length >= LONGEST_QUERY && (
-      <Text role="alert" size="caption" tone="muted">
-        {strings.tooLong(LONGEST_QUERY)}
-      </Text>
-    )
-  );
-}
-
-export function SearchField({ onFocus }: Props): ReactNode {
   return (
     <Box gap={4} style={styles.frame}>
       <Box style={styles.centring}>
-        <Query onFocus={onFocus} />
+        <TextField
+          ref={field}
+          role="searchbox"
+          aria-label={strings.words.search}
+          placeholder={strings.words.searchHint}
+          size={largeText ? "caption" : size}
+          maxLength={LONGEST_QUERY}
+          enterKeyHint="search"
+          onFocus={onFocus}
+          onChangeText={search}
+          style={styles.field}
+        />
         <Box style={styles.lens}>
           <Icon name="search" tone="muted" />
         </Box>
-        <ClearButton />
+        {query !== "" && (
+          <IconButton
+            icon="close"
+            label={strings.words.clearSearch}
+            tone="muted"
+            keepsFocus
+            onPress={clear}
+            style={styles.clear}
+          />
+        )}
       </Box>
-      <LimitNote />
+      {query.length >= LONGEST_QUERY && (
+        <Text role="alert" size="caption" tone="muted">
+          {strings.tooLong(LONGEST_QUERY)}
+        </Text>
+      )}
     </Box>
   );
 }

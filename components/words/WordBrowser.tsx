@@ -1,10 +1,10 @@
-import { type ReactNode, startTransition, useState } from "react";
+import { type ReactNode, startTransition, useState, useSyncExternalStore } from "react";
 
 import { Box } from "@/components/ui/Box";
 import { Layer } from "@/components/ui/Layer";
 import { Screen, type ScreenProps } from "@/components/ui/Screen";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { SearchProvider, useSearch, useSettledSearch } from "@/contexts/SearchContext";
+import { SearchProvider, useSearch } from "@/contexts/SearchContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { categoryName } from "@/course/categories";
 import { prepareSearch } from "@/course/search";
@@ -16,12 +16,13 @@ import { WordResults } from "./WordResults";
 
 function CountedScreen(props: ScreenProps): ReactNode {
   const { strings } = usePreferences();
-  return <Screen aside={strings.words.count(useSettledSearch().words.length)} {...props} />;
+  return <Screen aside={strings.words.count(useSearch().words.length)} {...props} />;
 }
 
 /** The list of results is drawn out of sight as soon as a search is `expected`. */
 function CategoriesOrResults({ expected }: { expected: boolean }): ReactNode {
-  const { searching } = useSearch();
+  const { subscribe, isSearching } = useSearch();
+  const searching = useSyncExternalStore(subscribe, isSearching);
   return (
     <>
       <Layer shown={!searching}>

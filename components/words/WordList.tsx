@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
-import { useSettledSearch } from "@/contexts/SearchContext";
+import { useSearch } from "@/contexts/SearchContext";
 import { useClearance } from "@/hooks/useClearance";
 import type { Word } from "@/types/content";
 
@@ -20,7 +20,7 @@ const PHONE_KEYBOARD = {
 type Props = { selected?: Word; onOpen: (word: Word) => void };
 
 export function WordList({ selected, onOpen }: Props): ReactNode {
-  const { words, newestAt } = useSettledSearch();
+  const { words, newestWords } = useSearch();
   const { largeText } = useLayout();
   const clearance = useClearance();
   const list = useRef<LegendListRef>(null);
@@ -43,7 +43,7 @@ export function WordList({ selected, onOpen }: Props): ReactNode {
   }, [words]);
 
   function openAt(index: number): void {
-    const word = newestAt(index);
+    const word = newestWords().at(index);
     if (word) onOpen(word);
   }
 

@@ -8,7 +8,7 @@ import { ScrollingPane } from "@/components/ui/ScrollingPane";
 import { GUTTER } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
-import { useSettledSearch } from "@/contexts/SearchContext";
+import { useSearch } from "@/contexts/SearchContext";
 import type { Word } from "@/types/content";
 
 import { WordDetail } from "./WordDetail";
@@ -19,7 +19,7 @@ export function WordResults({ opened }: { opened?: Word }): ReactNode {
   const { strings } = usePreferences();
   const router = useRouter();
   const { wide } = useLayout();
-  const { words } = useSettledSearch();
+  const { words } = useSearch();
   const [picked, setPicked] = useState(opened);
   const shown = picked && words.includes(picked) ? picked : words[0];
   const open = wide ? setPicked : ({ id }: Word) => router.navigate(`/learn/vocabulary/word/${id}`);

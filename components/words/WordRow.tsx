@@ -5,6 +5,7 @@ import { PlayButton } from "@/components/audio/PlayButton";
 import { Box } from "@/components/ui/Box";
 import { joinStyles } from "@/components/ui/joinStyles";
 import { Later } from "@/components/ui/Later";
+import { LiveText } from "@/components/ui/LiveText";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/layout";
@@ -39,8 +40,14 @@ type NewestProps = { index: number; read: (word: Word, language: Language) => st
 /** The text of the newest result at a place, which shows a frame before its row catches up. */
 function Newest({ index, read }: NewestProps): ReactNode {
   const { language } = usePreferences();
-  const word = useSearch().words.at(index);
-  return word && read(word, language);
+  const { subscribe, newestWords } = useSearch();
+
+  function text(): string {
+    const word = newestWords().at(index);
+    return word ? read(word, language) : "";
+  }
+
+  return <LiveText subscribe={subscribe} read={text} />;
 }
 
 type Props = {
