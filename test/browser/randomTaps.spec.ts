@@ -30,8 +30,14 @@ function findControl(choice: number) {
   return undefined;
 }
 
+/** Unlike `page.evaluate`, this outlasts a step back that turns out to load the page again. */
+async function ask(page: Page, expression: string) {
+  const [answer] = await (await page.waitForFunction(`[${expression}]`)).jsonValue();
+  return answer;
+}
+
 async function tapSomething(page: Page, choice: number) {
-  let point = await page.evaluate(findControl, choice);
+  let point = await ask(page, `(${findControl})(${choice})`);
   if (!point) {
     // The screen is loading, or is ignoring the second half of a double tap.
     await page.clock.fastForward(300);
@@ -40,10 +46,17 @@ async function tapSomething(page: Page, choice: number) {
   await page.mouse.click(point.x, point.y);
 }
 
+/** Chromium's history comes apart when a reload overtakes the step that the last tap began. */
+async function reachForReload(page: Page) {
+  await page.waitForTimeout(500);
+  await page.reload();
+}
+
 async function move(page: Page, random: Random) {
   const roll = random(100);
-  if (roll < 1) await page.reload();
-  else if (roll < 7 && (await page.evaluate("navigation.canGoBack"))) await page.goBack();
+  if (roll < 1) await reachForReload(page);
+  // The last tap may be going back too, and the two steps together must stay within the app.
+  else if (roll < 7 && (await ask(page, "navigation.currentEntry.index > 1"))) await page.goBack();
   else await tapSomething(page, random(10_000));
 }
 
@@ -56,7 +69,7 @@ for (const { seed, studied, ...viewport } of RUNS) {
     await page.setViewportSize(viewport);
     await open(page, "/", studied ? sampleLearner("weeks", new Date(TODAY)) : undefined);
     for (let moves = 0; moves < MOVES; moves += 1) await move(page, random);
-    await page.reload();
+    await reachForReload(page);
     await expectScreen(page);
     await expect(heading(page, "Something went wrong")).toBeHidden();
     await expect(page.getByRole("alert")).toBeHidden();
