@@ -8,7 +8,8 @@ import type { Word } from "@/types/content";
 import { useProvided } from "./useProvided";
 import { useVocabulary } from "./VocabularyContext";
 
-type Outcome = { query: string; matches?: Word[] };
+/** More words than any screen shows at once. */
+export const SCREENFUL = 30;
 
 type Search = {
   /** The query and its words, which follow a keystroke by a frame because lists are slow to redraw. */
@@ -17,6 +18,7 @@ type Search = {
   search: (query: string) => void;
   /** Reports a keystroke at once, for the little that is redrawn in its own frame. */
   subscribe: Signal["subscribe"];
+  /** The first screenful, at least, of the words for the last keystroke. */
   newestWords: () => Word[];
   isSearching: () => boolean;
 };
@@ -25,23 +27,26 @@ const SearchContext = createContext<Search | undefined>(undefined);
 
 type Props = { listed: Word[]; children: ReactNode };
 
+function matchesOf(words: Word[], query: string, limit?: number): Word[] | undefined {
+  return fold(query) === "" ? undefined : searchWords(words, query, limit);
+}
+
 /** `listed` stands while the field is empty. A search always covers every word. */
 export function SearchProvider({ listed, children }: Props): ReactNode {
-  const vocabulary = useVocabulary();
+  const { words } = useVocabulary();
   const [typed] = useState(() => new Signal());
-  const [settled, settle] = useState<Outcome>({ query: "" });
+  const [query, setQuery] = useState("");
   const newest = useRef<Word[]>(undefined);
 
-  function search(query: string): void {
-    const matches = fold(query) === "" ? undefined : searchWords(vocabulary.words, query);
-    newest.current = matches;
+  function search(text: string): void {
+    newest.current = matchesOf(words, text, SCREENFUL);
     typed.notify();
-    startTransition(() => settle({ query, matches }));
+    startTransition(() => setQuery(text));
   }
 
   const value: Search = {
-    query: settled.query,
-    words: settled.matches ?? listed,
+    query,
+    words: matchesOf(words, query) ?? listed,
     search,
     subscribe: typed.subscribe,
     newestWords: () => newest.current ?? listed,

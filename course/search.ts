@@ -6,39 +6,53 @@ import type { Word } from "@/types/content";
 
 export const LONGEST_QUERY = 60;
 
-/** A word's folded spellings: "|arbol|tree| tree" is its headword, its senses and its whole gloss. */
-type Entry = { word: Word; spellings: string; englishFrom: number };
+/** A line for each word in one text, which is quick to scan, and the line of each character. */
+type Index = { text: string; lineAt: Uint16Array };
 
-const entriesOf = memoize((words: Word[]): Entry[] =>
-  words.map((word) => {
-    const spanish = `|${fold(word.headword)}`;
-    const spellings = `${spanish}|${sensesOf(word).join("|")}| ${fold(word.glossEn)}`;
-    return { word, spellings, englishFrom: spanish.length };
-  })
-);
+function indexOf(lines: string[]): Index {
+  const text = lines.join("\n");
+  const lineAt = new Uint16Array(text.length);
+  let start = 0;
+  lines.forEach(({ length }, line) => lineAt.fill(line, start, (start += length + 1)));
+  return { text, lineAt };
+}
 
-/** Exact matches, then prefixes, then the rest; within each, Spanish before English. */
-export function searchWords(words: Word[], query: string): Word[] {
+/** The folded headwords, as "|arbol|", then the senses with the whole gloss, as "|tree| tree". */
+const indexesOf = memoize((words: Word[]): Index[] => [
+  indexOf(words.map((word) => `|${fold(word.headword)}|`)),
+  indexOf(words.map((word) => `|${sensesOf(word).join("|")}| ${fold(word.glossEn)}`)),
+]);
+
+/**
+ * Exact matches, then prefixes, then the rest; within each, Spanish before English.
+ * The search stops once it has the best `limit` words.
+ */
+export function searchWords(words: Word[], query: string, limit = words.length): Word[] {
   const whole = fold(query.replaceAll("|", "/"));
   if (whole === "") return words;
   const bare = withoutLead(whole);
   // "a mano" is a headword and "a hand" has an article, so the query is tried both ways.
-  const patterns = [
-    ...new Set([`|${whole}|`, `|${bare}|`, `|${whole}`, `|${bare}`, ` ${bare}`, bare]),
-  ];
+  const patterns = new Set([`|${whole}|`, `|${bare}|`, `|${whole}`, `|${bare}`, ` ${bare}`, bare]);
   const asTyped = withoutLead(tidy(query));
 
-  const ranks = patterns.map((): Word[][] => [[], []]);
-  for (const { word, spellings, englishFrom } of entriesOf(words)) {
-    if (!spellings.includes(bare)) continue;
-    let best = 0;
-    while (!spellings.includes(patterns[best])) best += 1;
-    const rank = ranks[best][spellings.indexOf(patterns[best]) < englishFrom ? 0 : 1];
-    // Someone who types papá with its accent wants it before papa.
-    if (word.headword === asTyped) rank.unshift(word);
-    else rank.push(word);
+  const seen = new Set<Word>();
+  const ranks: Word[][] = [];
+  for (const pattern of patterns) {
+    for (const { text, lineAt } of indexesOf(words)) {
+      const rank: Word[] = [];
+      let place = -1;
+      while (seen.size < limit && (place = text.indexOf(pattern, place + 1)) >= 0) {
+        const word = words[lineAt[place]];
+        if (seen.has(word)) continue;
+        seen.add(word);
+        // Someone who types papá with its accent wants it before papa.
+        if (word.headword === asTyped) rank.unshift(word);
+        else rank.push(word);
+      }
+      ranks.push(rank);
+    }
   }
-  return ([] as Word[]).concat(...ranks.flat());
+  return ranks.flat();
 }
 
 /** Folds the words ahead of time, so that the first keystroke is as quick as the rest. */

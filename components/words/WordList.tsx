@@ -4,14 +4,12 @@ import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
-import { useSearch } from "@/contexts/SearchContext";
+import { SCREENFUL, useSearch } from "@/contexts/SearchContext";
 import { useClearance } from "@/hooks/useClearance";
 import type { Word } from "@/types/content";
 
 import { useRowHeight, WordRow } from "./WordRow";
 
-/** More rows than any screen shows at once. */
-const SCREENFUL = 30;
 const PHONE_KEYBOARD = {
   keyboardDismissMode: "on-drag",
   keyboardShouldPersistTaps: "handled",
@@ -32,7 +30,7 @@ export function WordList({ selected, onOpen }: Props): ReactNode {
   // Rows are all of one height, unless large text has to wrap.
   const estimate = useRowHeight();
   const height = largeText ? undefined : estimate;
-  const eagerRows = height ? Math.ceil(listHeight / height) : 0;
+  const eagerRows = height ? Math.min(SCREENFUL, Math.ceil(listHeight / height)) : 0;
 
   // New results start from the best match.
   useEffect(() => {

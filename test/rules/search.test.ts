@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit";
-import { string } from "fast-check";
+import { constantFrom, string } from "fast-check";
 
 import { searchWords } from "@/course/search";
 import { VOCABULARY } from "@/course/vocabulary";
@@ -63,4 +63,13 @@ test("any text is safe to type, and lists no word twice", () => {
       expect(uniq(results)).toHaveLength(results.length);
     });
   }
+});
+
+test("a search that stops early has the same best words as a whole one", () => {
+  forAll(string({ unit: constantFrom(..."aácenlost "), minLength: 1, maxLength: 3 }), (query) => {
+    expect(searchWords(words, query, 30).slice(0, 30)).toEqual(
+      searchWords(words, query).slice(0, 30)
+    );
+  });
+  expect(searchWords(words, "c", 30)).toHaveLength(30);
 });
