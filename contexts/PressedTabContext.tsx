@@ -1,28 +1,45 @@
-import { createContext, type ReactNode, startTransition, useOptimistic } from "react";
+import { createContext, type ReactNode, useState } from "react";
+
+import { Signal } from "@/device/Signal";
 
 import { useProvided } from "./useProvided";
 
-type PressedTab = { pressed?: string; press: (route: string, navigate: () => void) => void };
+/** A pressed tab shows at once and the router follows a frame later, as with a phone's own tabs. */
+class PressedTab {
+  private readonly changed = new Signal();
+  private route?: string;
+  private waitingPresses = 0;
+
+  subscribe = this.changed.subscribe;
+
+  /** `current` says whether the router has this tab in front. */
+  isShown = (route: string, current: boolean): boolean =>
+    this.route ? this.route === route : current;
+
+  press = (route: string, navigate: () => void): void => {
+    this.waitingPresses += 1;
+    this.show(route);
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        navigate();
+        this.waitingPresses -= 1;
+        // By then React has drawn the router's new state.
+        queueMicrotask(() => this.waitingPresses === 0 && this.show(undefined));
+      })
+    );
+  };
+
+  private show(route: string | undefined): void {
+    this.route = route;
+    this.changed.notify();
+  }
+}
 
 const PressedTabContext = createContext<PressedTab | undefined>(undefined);
 
-function frameDrawn(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
-
-/** A pressed tab shows at once and the router follows a frame later, as with a phone's own tabs. */
 export function PressedTabProvider({ children }: { children: ReactNode }): ReactNode {
-  const [pressed, show] = useOptimistic<string | undefined>(undefined);
-
-  function press(route: string, navigate: () => void): void {
-    startTransition(async () => {
-      show(route);
-      await frameDrawn();
-      navigate();
-    });
-  }
-
-  return <PressedTabContext value={{ pressed, press }}>{children}</PressedTabContext>;
+  const [pressedTab] = useState(() => new PressedTab());
+  return <PressedTabContext value={pressedTab}>{children}</PressedTabContext>;
 }
 
 export function usePressedTab(): PressedTab {

@@ -72,10 +72,20 @@
         opacity: 0.6;
       }
       [data-layer] {
+        position: absolute;
+        inset: 0;
+        z-index: 1;
+        display: flex;
+        flex-direction: column;
         contain: strict;
       }
       [data-layer="hidden"] {
+        z-index: 0;
         content-visibility: hidden;
+      }
+      [data-below-fold] {
+        content-visibility: auto;
+        contain-intrinsic-height: auto 400px;
       }
       @supports not (content-visibility: hidden) {
         #root [aria-hidden="true"][style*="display: none"],

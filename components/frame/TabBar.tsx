@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { type ReactNode, useSyncExternalStore } from "react";
 import { StyleSheet } from "react-native";
 
 import { Box } from "@/components/ui/Box";
@@ -35,8 +35,8 @@ function Tab({ index, routeKey, current, navigation }: TabProps): ReactNode {
   const { rail, narrow, largeText } = useLayout();
   const shape = useTabBarShape();
   const { route, title, icon, selectedIcon } = TABS[index];
-  const { pressed, press } = usePressedTab();
-  const selected = pressed ? pressed === route : current;
+  const { subscribe, isShown, press } = usePressedTab();
+  const selected = useSyncExternalStore(subscribe, () => isShown(route, current));
   const tone = selected ? "accent" : "muted";
   const selectedFill = shape === "capsule" ? "page" : "card";
 

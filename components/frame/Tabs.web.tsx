@@ -13,7 +13,7 @@ import { CAPSULE_CLEARANCE, TabBar, useTabBarShape } from "./TabBar";
 
 function TabScene({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const floating = useTabBarShape() === "capsule";
-  const { pressed } = usePressedTab();
+  const { subscribe, isShown } = usePressedTab();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   // Screens keep clear of the floating capsule as they would of a home bar.
@@ -22,7 +22,7 @@ function TabScene({ route, children }: { route: string; children: ReactNode }): 
     : { ...insets, left: 0 };
 
   return (
-    <Layer shown={pressed ? pressed === route : focused}>
+    <Layer subscribe={subscribe} isShown={() => isShown(route, focused)}>
       <SafeAreaInsetsContext value={clear}>{children}</SafeAreaInsetsContext>
     </Layer>
   );

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { TopScores } from "@/components/games/TopScores";
+import { BelowFold } from "@/components/ui/BelowFold";
 import { Box } from "@/components/ui/Box";
 import { Panes } from "@/components/ui/Grid";
 import { Section } from "@/components/ui/Group";
-import { Later } from "@/components/ui/Later";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { usePreferences } from "@/contexts/PreferencesContext";
@@ -46,14 +46,18 @@ export function ProgressScreen(): ReactNode {
           <LevelCard />
           <Figures />
           <PointsChart />
-          <Later>
+          <BelowFold>
             <Accuracy />
-          </Later>
+          </BelowFold>
         </>
-        <Later>
-          <Badges />
-          <GameBests />
-        </Later>
+        <>
+          <BelowFold>
+            <Badges />
+          </BelowFold>
+          <BelowFold>
+            <GameBests />
+          </BelowFold>
+        </>
       </Panes>
     </Screen>
   );

@@ -1,15 +1,23 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
+
+import type { Signal } from "@/device/Signal";
 
 import { joinStyles } from "./joinStyles";
 
+export type LayerProps = {
+  subscribe: Signal["subscribe"];
+  isShown: () => boolean;
+  children: ReactNode;
+};
+
 /** One of several views that share a space. All stay mounted, so bringing one forward is quick. */
-export function Layer({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
+export function Layer({ subscribe, isShown, children }: LayerProps): ReactNode {
+  const shown = useSyncExternalStore(subscribe, isShown);
   return (
     <View
       aria-hidden={!shown}
       collapsable={false}
-      dataSet={{ layer: shown ? "shown" : "hidden" }}
       style={joinStyles(styles, "layer", { hidden: !shown })}
     >
       {children}

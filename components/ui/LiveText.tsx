@@ -1,6 +1,8 @@
 import { type ReactNode, useSyncExternalStore } from "react";
 
-export type LiveTextProps = { subscribe: (listener: () => void) => () => void; read: () => string };
+import type { Signal } from "@/device/Signal";
+
+export type LiveTextProps = { subscribe: Signal["subscribe"]; read: () => string };
 
 /** A string inside a Text that follows a store, without redrawing anything around it. */
 export function LiveText({ subscribe, read }: LiveTextProps): ReactNode {

@@ -1,4 +1,4 @@
-import { type ReactNode, startTransition, useState, useSyncExternalStore } from "react";
+import { type ReactNode, startTransition, useState } from "react";
 
 import { Box } from "@/components/ui/Box";
 import { Layer } from "@/components/ui/Layer";
@@ -21,14 +21,15 @@ function CountedScreen(props: ScreenProps): ReactNode {
 
 /** The list of results is drawn out of sight as soon as a search is `expected`. */
 function CategoriesOrResults({ expected }: { expected: boolean }): ReactNode {
-  const { subscribe, isSearching } = useSearch();
-  const searching = useSyncExternalStore(subscribe, isSearching);
+  const { query, subscribe, isSearching } = useSearch();
   return (
     <>
-      <Layer shown={!searching}>
+      <Layer subscribe={subscribe} isShown={() => !isSearching()}>
         <CategoryList />
       </Layer>
-      <Layer shown={searching}>{(expected || searching) && <WordResults />}</Layer>
+      <Layer subscribe={subscribe} isShown={isSearching}>
+        {(expected || query !== "") && <WordResults />}
+      </Layer>
     </>
   );
 }
