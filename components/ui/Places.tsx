@@ -6,6 +6,7 @@ import { GUTTER, RADIUS } from "@/constants/layout";
 import { type Place, PLACES } from "@/constants/places";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
+import { anchorFor } from "@/hooks/anchorFor";
 
 import { joinStyles } from "./joinStyles";
 import { PlaceIcon } from "./PlaceIcon";
@@ -17,8 +18,8 @@ type Props = { place: Place; title?: string; detail: string; children?: ReactNod
 
 function useVisit(place: Place): () => void {
   const router = useRouter();
-  // The anchor puts the Learn hub under a section that is opened from another tab.
-  return () => router.navigate(PLACES[place].address, { withAnchor: true });
+  const { address } = PLACES[place];
+  return () => router.navigate(address, anchorFor(address));
 }
 
 export function PlaceRow({ place, ...row }: Props & { status?: ReactNode }): ReactNode {
@@ -39,7 +40,11 @@ export function PlaceTile({ place, title, detail, children }: Props): ReactNode 
   const visit = useVisit(place);
   const { roomy } = useLayout();
   return (
-    <Touchable fill="card" onPress={visit} style={joinStyles(styles, "tile", { roomy })}>
+    <Touchable
+      fill="card"
+      onPress={visit}
+      style={joinStyles(styles, "tile", { roomy, middle: roomy && !children })}
+    >
       <PlaceIcon place={place} size={roomy ? 40 : 28} />
       <Text size={roomy ? "title" : "body"} strong style={styles.title}>
         {title ?? strings.places[place]}
@@ -55,5 +60,6 @@ export function PlaceTile({ place, title, detail, children }: Props): ReactNode 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: RADIUS.card, padding: 16 },
   roomy: { padding: GUTTER },
+  middle: { justifyContent: "center" },
   title: { marginTop: 4 },
 });

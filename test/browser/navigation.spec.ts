@@ -42,6 +42,14 @@ test("a section opened from Home has a clean address, and Back returns Home", as
   await expectAt(page, "/", HOME);
 });
 
+test("no address keeps the router's own parameter", async ({ page }) => {
+  await open(page, "/quiz/quick");
+  await button(page, "Close").click();
+  await expect.soft(page).toHaveURL("/practice");
+  await row(page, "Daily Quiz").click();
+  await expect(page).toHaveURL("/quiz/daily");
+});
+
 test("a verb in a listening result opens its table, and the result is still there after", async ({
   page,
 }) => {
