@@ -7,7 +7,7 @@ import { BROWSER_TEXT_SCALE } from "@/device/display";
 import { useProvided } from "./useProvided";
 
 type Layout = Record<
-  keyof typeof BREAKPOINTS | "sideways" | "roomy" | "largeText" | "keyboard",
+  keyof typeof BREAKPOINTS | "sideways" | "roomy" | "upright" | "largeText" | "keyboard",
   boolean
 > & {
   textScale: number;
@@ -31,6 +31,8 @@ export function LayoutProvider({ children }: { children: ReactNode }): ReactNode
     // A phone on its side has width to spare and no height.
     sideways: wide && short,
     roomy: wide && !short,
+    // A tablet held upright has more height than two short panes can use.
+    upright: wide && height > width,
     largeText: textScale >= 1.3,
     // Shortcuts are advertised only where there is likely to be a keyboard.
     keyboard: process.env.EXPO_OS === "web" && width >= BREAKPOINTS.rail,

@@ -7,11 +7,12 @@ import { OPTION_LOOKS, type OptionState } from "@/components/ui/Option";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { FADE_MILLISECONDS, RADIUS } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { type Puzzle, type PuzzleState, stateOf } from "@/rules/games/builder";
 
-const TILE = 54;
-const RACK_TOP = TILE + 22;
+const TILE_SIZE = { phone: 54, roomy: 76 };
+const ABOVE_RACK = 22;
 const RACK_GAP = 7;
 const SLOT_GAP = 3;
 const RACK_COLUMNS = 5;
@@ -24,16 +25,15 @@ const PLACED: Record<PuzzleState, OptionState> = {
   solved: "correct",
 };
 
-type Spot = { left: number; top: number; width: number };
+type Board = { width: number; tileSize: number };
+type Spot = { left: number; top: number; width: number; height: number };
 
 /** The `index`th of `count` tiles in a centred row. */
-function spotIn(boardWidth: number, count: number, index: number, gap: number, top: number): Spot {
-  const width = Math.min(
-    TILE,
-    (boardWidth - gap * (Math.max(count, RACK_COLUMNS) - 1)) / Math.max(count, RACK_COLUMNS)
-  );
-  const start = (boardWidth - count * (width + gap) + gap) / 2;
-  return { left: start + index * (width + gap), top, width };
+function spotIn(board: Board, count: number, index: number, gap: number, top: number): Spot {
+  const columns = Math.max(count, RACK_COLUMNS);
+  const width = Math.min(board.tileSize, (board.width - gap * (columns - 1)) / columns);
+  const start = (board.width - count * (width + gap) + gap) / 2;
+  return { left: start + index * (width + gap), top, width, height: board.tileSize };
 }
 
 type TileProps = {
@@ -44,14 +44,15 @@ type TileProps = {
   onPress: () => void;
 };
 
-function Tile({ letter, label, spot: { left, top, width }, state, onPress }: TileProps): ReactNode {
+function Tile({ letter, label, spot, state, onPress }: TileProps): ReactNode {
+  const { left, top, width, height } = spot;
   const flying = useAnimatedStyle(() => ({
     left: withTiming(left, FLIGHT),
     top: withTiming(top, FLIGHT),
     width: withTiming(width, FLIGHT),
   }));
   return (
-    <Animated.View style={[styles.spot, flying]}>
+    <Animated.View style={[styles.spot, { height }, flying]}>
       <Touchable
         grow
         centred
@@ -81,23 +82,24 @@ export function LetterBoard({
   const { games } = usePreferences().strings;
   const [width, setWidth] = useState(0);
   const { word, tiles, placed } = puzzle;
-  const columns = Math.max(RACK_COLUMNS, Math.floor((width + RACK_GAP) / (TILE + RACK_GAP)));
+  const tileSize = TILE_SIZE[useLayout().roomy ? "roomy" : "phone"];
+  const board = { width, tileSize };
+  const rackTop = tileSize + ABOVE_RACK;
+  const secondRowTop = rackTop + tileSize + RACK_GAP;
+  const columns = Math.max(RACK_COLUMNS, Math.floor((width + RACK_GAP) / (tileSize + RACK_GAP)));
   const firstRow = tiles.length <= columns ? tiles.length : Math.ceil(tiles.length / 2);
 
-  const slotSpot = (slot: number): Spot => spotIn(width, tiles.length, slot, SLOT_GAP, 0);
+  const slotSpot = (slot: number): Spot => spotIn(board, tiles.length, slot, SLOT_GAP, 0);
   const rackSpot = (tile: number): Spot =>
     tile < firstRow
-      ? spotIn(width, firstRow, tile, RACK_GAP, RACK_TOP)
-      : spotIn(
-          width,
-          tiles.length - firstRow,
-          tile - firstRow,
-          RACK_GAP,
-          RACK_TOP + TILE + RACK_GAP
-        );
+      ? spotIn(board, firstRow, tile, RACK_GAP, rackTop)
+      : spotIn(board, tiles.length - firstRow, tile - firstRow, RACK_GAP, secondRowTop);
 
   return (
-    <Box onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.board}>
+    <Box
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={{ height: secondRowTop + tileSize }}
+    >
       {tiles.map((_letter, slot) => (
         <Box
           key={slot}
@@ -130,8 +132,7 @@ export function LetterBoard({
 }
 
 const styles = StyleSheet.create({
-  board: { height: RACK_TOP + 2 * TILE + RACK_GAP },
-  spot: { position: "absolute", height: TILE },
+  spot: { position: "absolute" },
   // Ten slots share a small phone's width; the full-size key in the action card takes one back too.
   tile: { minWidth: 0, borderWidth: 2, borderRadius: RADIUS.tile },
   slot: { borderStyle: "dashed" },

@@ -10,6 +10,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
 import { WordKind } from "@/components/words/WordEntry";
+import { GUTTER, RADIUS } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
@@ -39,7 +40,7 @@ const FEELS = { building: "tap", skipped: "tap", wrong: "incorrect", solved: "co
 export function WordBuilder({ seed, onEnd }: GameProps): ReactNode {
   const { strings, language } = usePreferences();
   const { games } = strings;
-  const { sideways } = useLayout();
+  const { sideways, roomy } = useLayout();
   const vocabulary = useVocabulary();
   const clock = useGameClock();
   const [{ puzzles, position }, advance] = useRound(() => ({
@@ -139,7 +140,12 @@ export function WordBuilder({ seed, onEnd }: GameProps): ReactNode {
       }
     >
       <Box row={sideways} gap={8} style={styles.stage}>
-        <Box centred grow={sideways} style={styles.stage}>
+        <Box
+          centred
+          grow={sideways}
+          fill={roomy ? "card" : undefined}
+          style={[styles.stage, roomy && styles.promptCard]}
+        >
           <WordKind word={word} />
           <Text
             role="heading"
@@ -173,4 +179,8 @@ export function WordBuilder({ seed, onEnd }: GameProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stage: { flexGrow: 1 }, verdict: { minHeight: 26 } });
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1 },
+  promptCard: { borderRadius: RADIUS.card, padding: GUTTER },
+  verdict: { minHeight: 26 },
+});

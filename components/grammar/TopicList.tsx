@@ -1,11 +1,14 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { BestScore } from "@/components/ui/BestScore";
-import { SplitGroup } from "@/components/ui/Group";
+import { Group, SplitGroup } from "@/components/ui/Group";
+import { Sentence } from "@/components/ui/Marked";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { TOPICS } from "@/course/grammar";
 import { countRecorded } from "@/course/lookup";
@@ -14,7 +17,9 @@ import { useProgress } from "@/hooks/useProgress";
 export function TopicList(): ReactNode {
   const { strings, language, titleOf } = usePreferences();
   const router = useRouter();
+  const { roomy, upright } = useLayout();
   const records = useProgress("grammar");
+  const Rows = upright ? Group : SplitGroup;
 
   return (
     <Screen
@@ -22,7 +27,7 @@ export function TopicList(): ReactNode {
       backTo="/learn"
       aside={strings.doneOf(countRecorded(TOPICS, records), TOPICS.length)}
     >
-      <SplitGroup>
+      <Rows>
         {TOPICS.map((topic) => (
           <Row
             key={topic.id}
@@ -31,9 +36,17 @@ export function TopicList(): ReactNode {
             emblem={<Text strong>{topic.order}</Text>}
             status={<BestScore best={records[topic.id]?.best} total={topic.questions.length} />}
             onPress={() => router.navigate(`/learn/grammar/${topic.id}`)}
-          />
+          >
+            {roomy && (
+              <Sentence size="small" style={styles.example}>
+                {topic.examples[0].es}
+              </Sentence>
+            )}
+          </Row>
         ))}
-      </SplitGroup>
+      </Rows>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ example: { marginTop: 4 } });

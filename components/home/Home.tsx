@@ -8,6 +8,7 @@ import { Later } from "@/components/ui/Later";
 import { Pill } from "@/components/ui/Pill";
 import { Screen } from "@/components/ui/Screen";
 import { Span, Text } from "@/components/ui/Text";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useNow, useProgress } from "@/hooks/useProgress";
 import { standingOf } from "@/rules/levels";
@@ -26,6 +27,7 @@ function greeting(hour: number): string {
 export function Home(): ReactNode {
   const { strings } = usePreferences();
   const { progress } = strings;
+  const { upright } = useLayout();
   const stats = useProgress("stats");
   const now = useNow();
   const { level, rank, fraction, nextAt } = standingOf(stats.totalPoints);
@@ -57,7 +59,7 @@ export function Home(): ReactNode {
         </Box>
         <LevelBar fraction={fraction} />
       </Box>
-      <Panes>
+      <Panes stacked={upright}>
         <LessonCard />
         <WordOfTheDay />
       </Panes>

@@ -17,7 +17,7 @@ const CARDS_A_MINUTE = 5;
 export function HomeTiles(): ReactNode {
   const { strings } = usePreferences();
   const { review } = strings;
-  const { wide } = useLayout();
+  const { wide, roomy } = useLayout();
   const { deck, due } = useDeck();
   const daily = useDailyQuizState();
   const sections = useSections();
@@ -25,7 +25,7 @@ export function HomeTiles(): ReactNode {
   const nothingDue = deck.length === 0 ? review.noCards.title : review.caughtUp;
 
   return (
-    <Grid columns={wide ? 3 : 2}>
+    <Grid columns={wide ? 3 : 2} fills={roomy}>
       <PlaceTile
         place="review"
         title={review.dueCards(due.length)}

@@ -12,6 +12,8 @@ import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { SECTIONS, useSections } from "@/hooks/useSections";
 
+import { ComingUp } from "./ComingUp";
+
 export function LearnHub(): ReactNode {
   const { strings } = usePreferences();
   const { wide, roomy } = useLayout();
@@ -20,7 +22,8 @@ export function LearnHub(): ReactNode {
 
   const entries = SECTIONS.map((section) => (
     <Entry key={section} place={section} detail={strings.sections[section]}>
-      <Box gap={4} style={roomy ? styles.apart : styles.close}>
+      {roomy && <ComingUp section={section} />}
+      <Box gap={4} style={styles.standing}>
         <ProgressBar fraction={sections[section].fraction} />
         <Text size="caption">{sections[section].detail}</Text>
       </Box>
@@ -29,12 +32,17 @@ export function LearnHub(): ReactNode {
 
   return (
     <Screen title={strings.tabs.learn}>
-      {wide ? <Grid columns={roomy ? 2 : 3}>{entries}</Grid> : <Group>{entries}</Group>}
+      {wide ? (
+        <Grid columns={roomy ? 2 : 3} fills={roomy}>
+          {entries}
+        </Grid>
+      ) : (
+        <Group>{entries}</Group>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  close: { marginTop: "auto", paddingTop: 8 },
-  apart: { marginTop: "auto", paddingTop: 40 },
+  standing: { marginTop: "auto", paddingTop: 8 },
 });

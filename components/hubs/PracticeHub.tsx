@@ -79,9 +79,10 @@ function Games(): ReactNode {
 
 export function PracticeHub(): ReactNode {
   const { strings } = usePreferences();
+  const { upright } = useLayout();
   return (
     <Screen title={strings.tabs.practice}>
-      <Panes>
+      <Panes stacked={upright}>
         <DueCard />
         <Quizzes />
       </Panes>

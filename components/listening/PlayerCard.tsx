@@ -37,11 +37,12 @@ function PlayPause({ player, size }: { player: Player; size: number }): ReactNod
 
 function Unavailable({ player }: { player: Player }): ReactNode {
   const { strings } = usePreferences();
+  const { narrow } = useLayout();
   useEffect(() => announce(strings.audio.unavailable), [strings]);
   return (
     <Box spread wrap>
       <Box row gap={8} style={styles.fault}>
-        <Icon name="muted" tone="incorrect" />
+        {!narrow && <Icon name="muted" tone="incorrect" />}
         <Text strong>{strings.audio.unavailable}</Text>
       </Box>
       <TextButton label={strings.retry} onPress={player.toggle} />
@@ -56,7 +57,7 @@ export function PlayerCard({ timing, player, wayOut }: Props & { wayOut?: ReactN
 
   if (player.failed) {
     return (
-      <Card gap={4}>
+      <Card gap={4} style={short && styles.tight}>
         <Unavailable player={player} />
         {wayOut}
       </Card>

@@ -57,6 +57,8 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
     onAnswer(soFar.map((given) => given.correct));
   };
 
+  // A small phone's feedback takes the room of two options.
+  const cramped = short && !sideways;
   const kind = reply?.correct ? "correct" : "incorrect";
   const feedback = reply && (
     <Appear style={styles.feedback}>
@@ -88,6 +90,7 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
       column={!sideways}
       phase={position + answers.length}
       page={position}
+      keepsEnd={cramped && Boolean(reply)}
       companion={
         sideways && (
           <Card gap={8} style={styles.sideCard}>
@@ -103,7 +106,7 @@ export function ChoiceRound({ header, items, earlier = [], onAnswer, summary }: 
       }
     >
       {!sideways && question}
-      <OptionList choices={item} reply={reply} onChoose={choose} />
+      <OptionList choices={item} reply={reply} markedOnly={cramped} onChoose={choose} />
     </Screen>
   );
 }

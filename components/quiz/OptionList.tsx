@@ -9,30 +9,32 @@ import type { Language } from "@/types/content";
 
 export type Choices = { options: string[]; lang: Language; answerIndex: number };
 
-type Props = { choices: Choices; reply?: { option?: number }; onChoose: (option: number) => void };
+type Props = {
+  choices: Choices;
+  reply?: { option?: number };
+  /** After a reply, keeps only the right option and the chosen one. */
+  markedOnly?: boolean;
+  onChoose: (option: number) => void;
+};
 
 /** Options that are answered by a single tap, or by their number. */
 export function OptionList({
   choices: { options, lang, answerIndex },
   reply,
+  markedOnly,
   onChoose,
 }: Props): ReactNode {
   const { roomy } = useLayout();
   useKeys((key) => Number(key) - 1 in options && (() => onChoose(Number(key) - 1)));
   // The round ignores a second answer anyway, so the feedback need not wait for this.
   const closed = useDeferredValue(Boolean(reply)) && Boolean(reply);
+  const listed = options
+    .map((text, index) => ({ text, index, state: optionState(index, answerIndex, reply) }))
+    .filter(({ state }) => !(markedOnly && reply && state === "plain"));
   return (
     <Grid columns={roomy ? 2 : 1} gap={roomy ? GAP : 8}>
-      {options.map((text, index) => (
-        <Option
-          key={index}
-          index={index}
-          text={text}
-          lang={lang}
-          state={optionState(index, answerIndex, reply)}
-          disabled={closed}
-          onChoose={onChoose}
-        />
+      {listed.map((option) => (
+        <Option key={option.index} {...option} lang={lang} disabled={closed} onChoose={onChoose} />
       ))}
     </Grid>
   );

@@ -60,7 +60,7 @@ export function Flashcard({
   onFlip: () => void;
 }): ReactNode {
   const { strings, language } = usePreferences();
-  const { roomy, sideways } = useLayout();
+  const { roomy, sideways, keyboard } = useLayout();
   const meaning = meaningOf(word, language);
   const angle = useSharedValue(0);
   const rest = flipped ? 180 : 0;
@@ -91,7 +91,7 @@ export function Flashcard({
               <WordKind word={word} />
             </Box>
             <Text size="caption" tone="muted" centred>
-              {strings.review.flipHint}
+              {keyboard ? strings.review.flipKeyHint : strings.review.flipHint}
             </Text>
           </Face>
           <Face angle={angle} back visible={flipped}>

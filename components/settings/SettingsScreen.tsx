@@ -7,6 +7,7 @@ import { Section } from "@/components/ui/Group";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
+import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useStore } from "@/contexts/ProgressContext";
 import { useProgress } from "@/hooks/useProgress";
@@ -20,13 +21,14 @@ const LANGUAGE_NAMES = { en: "English", es: "Español" };
 export function SettingsScreen(): ReactNode {
   const { strings, language } = usePreferences();
   const { settings } = strings;
+  const { upright } = useLayout();
   const store = useStore();
   const { theme, defaultSpeed } = useProgress("settings");
   const change = (part: Partial<Settings>): void => store.update(() => ({ settings: part }));
 
   return (
     <Screen title={strings.tabs.settings}>
-      <Panes>
+      <Panes stacked={upright}>
         <>
           <Section label={settings.preferences}>
             <Card gap={18}>

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type RefObject, useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -32,7 +32,9 @@ export type ScreenProps = HeaderProps & {
   phase?: string | number;
   /** When this changes, the content starts again from the top. */
   page?: string | number;
-  scrollRef?: Ref<ScrollView>;
+  /** When a growing footer takes its room, the content gives up its start rather than its end. */
+  keepsEnd?: boolean;
+  scrollRef?: RefObject<ScrollView | null>;
   /** Reports the height that the keyboard leaves. */
   onRoom?: (height: number) => void;
 };
@@ -48,6 +50,7 @@ export function Screen({
   fixed,
   phase,
   page,
+  keepsEnd,
   scrollRef,
   onRoom,
   ...header
@@ -56,6 +59,8 @@ export function Screen({
   const { roomy, short, largeText } = useLayout();
   const clearance = useClearance();
   const focusable = useScreenFocus();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownScrollRef;
   const measure = joinStyles(styles, "measure", column ? "column" : "page");
   const scrolled = [styles.content, { paddingBottom: footer ? 4 : clearance }];
   const frame = {
@@ -72,7 +77,8 @@ export function Screen({
   ) : (
     <ScrollView
       key={page}
-      ref={scrollRef}
+      ref={scroller}
+      onLayout={() => keepsEnd && scroller.current?.scrollToEnd({ animated: false })}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={joinStyles(styles, "fill", { glimpsed: !companion })}

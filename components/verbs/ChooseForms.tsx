@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { Text } from "@/components/ui/Text";
 import { TENSE_NAMES, TENSES, TYPING_MODES } from "@/constants/conjugation";
+import { GAP } from "@/constants/layout";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { cellsOf, EVERY_FORM, glossOf, VERBS } from "@/course/verbs";
@@ -20,8 +21,8 @@ import type { TypingChoice } from "@/types/progress";
 
 export function ChooseForms(): ReactNode {
   const { strings, language } = usePreferences();
-  const { narrow, wide, roomy, sideways } = useLayout();
-  const uprightColumns = narrow ? 2 : 3;
+  const { narrow, wide, roomy, upright, sideways } = useLayout();
+  const columns = narrow ? 2 : 3;
   const { verbs, typing } = strings;
   const router = useRouter();
   const [saved, remember] = useTypingChoice();
@@ -45,7 +46,18 @@ export function ChooseForms(): ReactNode {
     <Screen
       title={verbs.chooseTitle}
       backTo="/learn/verbs"
-      aside={verbs.formCount(count)}
+      aside={
+        sideways ? (
+          <Box row gap={GAP}>
+            <Text size="small" tone="muted">
+              {verbs.formCount(count)}
+            </Text>
+            {start}
+          </Box>
+        ) : (
+          verbs.formCount(count)
+        )
+      }
       footer={!wide && <ActionCard>{start}</ActionCard>}
     >
       <Section
@@ -57,7 +69,7 @@ export function ChooseForms(): ReactNode {
           />
         }
       >
-        <Grid columns={sideways ? 5 : uprightColumns} gap={8}>
+        <Grid columns={sideways ? 5 : columns} gap={8}>
           {VERBS.map((verb) => (
             <CheckTile
               key={verb.id}
@@ -70,7 +82,7 @@ export function ChooseForms(): ReactNode {
           ))}
         </Grid>
       </Section>
-      <Panes>
+      <Panes stacked={upright}>
         <Section label={verbs.tensesAndPersons}>
           <Box gap={8}>
             <Grid columns={2} gap={8}>
@@ -105,7 +117,7 @@ export function ChooseForms(): ReactNode {
           <Text size="small" tone={count === 0 ? "incorrect" : "muted"} centred>
             {count === 0 ? verbs.nothingChosen : typing.instructions[choice.mode]}
           </Text>
-          {wide && start}
+          {roomy && start}
         </>
       </Panes>
     </Screen>

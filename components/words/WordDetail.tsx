@@ -20,12 +20,12 @@ import { WordEntry } from "./WordEntry";
 
 function CardState({ card, onRemove }: { card: ReviewCard; onRemove: () => void }): ReactNode {
   const { words } = usePreferences().strings;
-  const { textScale } = useLayout();
+  const { textScale, sideways } = useLayout();
   const dates = useDates();
   const now = useNow();
   const mastered = isMastered(card);
   return (
-    <Card wrap>
+    <Card wrap style={sideways && { padding: 0 }}>
       <Icon name={mastered ? "correct" : "cards"} tone={mastered ? "correct" : "accent"} />
       <Box style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale }}>
         <Text strong>{mastered ? words.mastered : words.inReview}</Text>
@@ -40,6 +40,7 @@ function CardState({ card, onRemove }: { card: ReviewCard; onRemove: () => void 
 
 export function WordDetail({ word }: { word: Word }): ReactNode {
   const { strings } = usePreferences();
+  const { sideways } = useLayout();
   const store = useStore();
   const card = useProgress("cards")[word.id];
   // A card removed by a slip of the thumb comes back with its history, until the page is left.
@@ -57,14 +58,18 @@ export function WordDetail({ word }: { word: Word }): ReactNode {
     );
   }
 
+  const review = card ? (
+    <CardState card={card} onRemove={remove} />
+  ) : (
+    <Button icon="add" label={strings.words.addToReview} onPress={add} />
+  );
+
   return (
     <>
-      <WordEntry word={word} />
-      {card ? (
-        <CardState card={card} onRemove={remove} />
-      ) : (
-        <Button icon="add" label={strings.words.addToReview} onPress={add} />
-      )}
+      <WordEntry word={word} low={sideways}>
+        {review}
+      </WordEntry>
+      {!sideways && review}
       <SoundHint />
     </>
   );

@@ -42,18 +42,26 @@ export function WordKind({ word }: { word: Word }): ReactNode {
   );
 }
 
-type Props = { word: Word; autoplay?: boolean; split?: boolean };
+type Props = {
+  word: Word;
+  autoplay?: boolean;
+  /** Sets the card in two columns. */
+  split?: boolean;
+  /** Sets the play buttons beside the word, and `children` straight under it. */
+  low?: boolean;
+  children?: ReactNode;
+};
 
-/** Everything that the course says about a word, on one card. `split` sets it in two columns. */
-export function WordEntry({ word, autoplay, split }: Props): ReactNode {
+/** Everything that the course says about a word, on one card. */
+export function WordEntry({ word, autoplay, split, low, children }: Props): ReactNode {
   const { strings, language } = usePreferences();
   return (
-    <Card row={split} gap={16}>
-      <Box grow={split} gap={16}>
-        <Box centred gap={2}>
-          <Headword word={word} centred />
+    <Card row={split} gap={low ? 8 : 16} style={low && styles.low}>
+      <Box spread={low} wrap={low} grow={split} gap={low ? 4 : 16}>
+        <Box centred={!low} gap={low ? 0 : 2} style={styles.word}>
+          <Headword word={word} centred={!low} />
           <WordKind word={word} />
-          <Text size="title" lang="en" centred>
+          <Text size="title" lang="en" centred={!low}>
             {word.glossEn}
           </Text>
         </Box>
@@ -61,7 +69,7 @@ export function WordEntry({ word, autoplay, split }: Props): ReactNode {
           <PlayButtons clip={clipOf.word(word)} text={word.headword} autoplay={autoplay} />
         </Box>
       </Box>
-      {!split && <Hairline />}
+      {low ? children : !split && <Hairline />}
       <Box gap={split ? 8 : 16} style={split && styles.meaning}>
         <Box gap={4}>
           <Label>{strings.words.definition}</Label>
@@ -85,6 +93,8 @@ export function WordEntry({ word, autoplay, split }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  low: { paddingTop: 10 },
+  word: { flexShrink: 1 },
   meaning: { flex: 2 },
   note: { flexDirection: "row", borderRadius: RADIUS.tile, padding: GAP },
 });

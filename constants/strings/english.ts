@@ -68,6 +68,8 @@ export const ENGLISH = {
     shootout: "Translation Shootout",
     builder: "Word Builder",
   },
+  comingUp: "Coming up",
+  including: "Includes",
   sections: {
     lessons: "The whole course, stop by stop",
     vocabulary: "Look up any word and hear it",
@@ -278,6 +280,7 @@ export const ENGLISH = {
     openLesson: "Open a lesson",
     browseWords: "Browse the vocabulary",
     flipHint: "Tap or swipe to turn the card",
+    flipKeyHint: "Click or press Space to turn the card",
     showAnswer: "Show answer",
     wordsSeen: "Words in this round",
     secondLook: "Second look",

@@ -69,6 +69,8 @@ export const SPANISH: Strings = {
     shootout: "Tiro al blanco",
     builder: "Letra a letra",
   },
+  comingUp: "Lo que viene",
+  including: "Incluye",
   sections: {
     lessons: "Todo el curso, parada a parada",
     vocabulary: "Busca una palabra y escúchala",
@@ -282,6 +284,7 @@ export const SPANISH: Strings = {
     openLesson: "Abrir una lección",
     browseWords: "Ver el vocabulario",
     flipHint: "Toca o desliza para darle la vuelta",
+    flipKeyHint: "Haz clic o pulsa Espacio para darle la vuelta",
     showAnswer: "Ver la respuesta",
     wordsSeen: "Palabras de la ronda",
     secondLook: "Segunda vuelta",
