@@ -83,6 +83,15 @@
         z-index: 0;
         content-visibility: hidden;
       }
+      /* Each keystroke paints a screenful of these, which is quicker without stacking contexts or
+         scroll containers. */
+      #root [data-word-row] {
+        position: static;
+        z-index: auto;
+      }
+      #root [data-word-row] [dir] {
+        overflow: clip;
+      }
       [data-below-fold] {
         content-visibility: auto;
         contain-intrinsic-height: auto 400px;

@@ -13,7 +13,8 @@ export function Icon({ name, size = 24, tone = "accent" }: IconProps): ReactNode
       viewBox="0 0 24 24"
       width={size}
       height={size}
-      style={{ color: colours[tone], flexShrink: 0 }}
+      // No icon leaves its box, and each clip is more for the browser to paint.
+      style={{ color: colours[tone], flexShrink: 0, overflow: "visible" }}
       aria-hidden
       dangerouslySetInnerHTML={{ __html: ICONS[name].body }}
     />

@@ -72,6 +72,7 @@ export function WordRow({ word, eagerAt, height, selected, last, onOpen }: Props
       row
       fill="card"
       outline="hairline"
+      dataSet={{ wordRow: "" }}
       style={[joinStyles(styles, "row", { last }), { height }]}
     >
       <Touchable
