@@ -44,7 +44,7 @@ export function VerbPage({ verb, tense }: { verb: Verb; tense: Tense }): ReactNo
     <Screen
       title={strings.places.verbs}
       backTo="/learn/verbs"
-      aside={sideways && <Box grow>{tenses}</Box>}
+      aside={sideways && <Box style={{ flex: 2 }}>{tenses}</Box>}
     >
       <VerbHeading verb={verb} />
       <Panes stacked={upright || sideways}>
