@@ -2,7 +2,7 @@ import type { Badge } from "@/types/content";
 import type { Changes, Outcome, Progress } from "@/types/progress";
 
 import { newlyEarned } from "./badges";
-import { applyChanges, mergeChanges } from "./changes";
+import { mergeChanges, previewChanges } from "./changes";
 import { appendToLog } from "./log";
 import { extendStreak } from "./streak";
 
@@ -25,7 +25,7 @@ export function settleActivity(
     { stats: { ...extendStreak(progress.stats, now), totalPoints } },
     appendToLog(progress, id, { ...earned, correct, total, at })
   );
-  const unlocks = newlyEarned(badges, applyChanges(progress, settled)).map((badge) => ({
+  const unlocks = newlyEarned(badges, previewChanges(progress, settled)).map((badge) => ({
     badges: { [badge.id]: { unlockedAt: at } },
   }));
   return mergeChanges(settled, ...unlocks);

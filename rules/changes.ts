@@ -1,3 +1,5 @@
+import { once } from "es-toolkit/function/once";
+
 import type { Changes, Progress, Table } from "@/types/progress";
 
 export const NEW_PROGRESS: Progress = {
@@ -54,4 +56,14 @@ export function applyChanges(progress: Progress, changes: Changes): Progress {
     return [name, table];
   });
   return { ...progress, ...Object.fromEntries(changed) };
+}
+
+/** As `applyChanges`, for a reader of few tables: one is copied only when it is read. */
+export function previewChanges(progress: Progress, changes: Changes): Progress {
+  const preview = { ...progress };
+  for (const name of tablesOf(changes)) {
+    const get = once(() => applyChanges(progress, { [name]: changes[name] })[name]);
+    Object.defineProperty(preview, name, { get });
+  }
+  return preview;
 }
