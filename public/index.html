@@ -83,14 +83,31 @@
         z-index: 0;
         content-visibility: hidden;
       }
-      /* Each keystroke paints a screenful of these, which is quicker without stacking contexts or
-         scroll containers. */
+      /* Each keystroke paints a screenful of these, which is quicker without stacking contexts,
+         scroll containers or the list's clip around each row. */
       #root [data-word-row] {
         position: static;
         z-index: auto;
       }
       #root [data-word-row] [dir] {
         overflow: clip;
+      }
+      div:has(> [data-word-row]) {
+        contain: none !important;
+      }
+      /* When its text changes, a box of fixed size that is no flex item is laid out alone. */
+      [role="searchbox"],
+      [data-live-lines="1"] > span {
+        contain: strict;
+      }
+      [data-live-lines="1"] > span {
+        display: block;
+        height: 1lh;
+        overflow: clip;
+        text-overflow: ellipsis;
+      }
+      #root [data-word-row] [data-live-lines="1"] {
+        overflow: visible;
       }
       [data-below-fold] {
         content-visibility: auto;

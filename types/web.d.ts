@@ -4,11 +4,13 @@ import "react-native";
 declare module "react-native" {
   interface TextProps {
     lang?: string;
+    dataSet?: Record<string, string>;
     "aria-level"?: number;
   }
   interface ViewProps {
     lang?: string;
     dataSet?: Record<string, string>;
+    inert?: boolean;
     "aria-current"?: "page" | "step" | boolean;
     onClick?: () => void;
     onKeyDown?: (event: React.KeyboardEvent) => void;

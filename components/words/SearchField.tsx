@@ -7,18 +7,23 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { GAP } from "@/constants/layout";
+import { TYPE_SCALE } from "@/constants/typeScale";
 import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useSearch } from "@/contexts/SearchContext";
 import { LONGEST_QUERY } from "@/course/search";
 
+const PADDING = 16;
+
 /** The field holds its own text, so that typing never waits for a redraw. */
 export function SearchField({ onFocus }: { onFocus: () => void }): ReactNode {
   const { strings } = usePreferences();
-  const { narrow, largeText } = useLayout();
+  const { narrow, largeText, textScale } = useLayout();
   const { query, search } = useSearch();
   const field = useRef<TextInput>(null);
-  const size = narrow ? "body" : "title";
+  const usualSize = narrow ? "body" : "title";
+  const size = largeText ? "caption" : usualSize;
+  const height = TYPE_SCALE[size].lineHeight * textScale + 2 * PADDING;
 
   function clear(): void {
     field.current?.clear();
@@ -27,13 +32,13 @@ export function SearchField({ onFocus }: { onFocus: () => void }): ReactNode {
 
   return (
     <Box gap={4} style={styles.frame}>
-      <Box style={styles.centring}>
+      <Box style={[styles.centring, { height }]}>
         <TextField
           ref={field}
           role="searchbox"
           aria-label={strings.words.search}
           placeholder={strings.words.searchHint}
-          size={largeText ? "caption" : size}
+          size={size}
           maxLength={LONGEST_QUERY}
           enterKeyHint="search"
           onFocus={onFocus}
@@ -66,7 +71,14 @@ export function SearchField({ onFocus }: { onFocus: () => void }): ReactNode {
 const styles = StyleSheet.create({
   frame: { marginBottom: GAP },
   centring: { justifyContent: "center" },
-  field: { paddingHorizontal: 50 },
+  // Out of the flow, so that a new letter lays out nothing around it.
+  field: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    paddingHorizontal: 50,
+    paddingVertical: 0,
+  },
   lens: { position: "absolute", left: 16, pointerEvents: "none" },
   clear: { position: "absolute", right: 6 },
 });

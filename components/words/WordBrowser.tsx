@@ -8,6 +8,7 @@ import { SearchProvider, useSearch } from "@/contexts/SearchContext";
 import { useVocabulary } from "@/contexts/VocabularyContext";
 import { categoryName } from "@/course/categories";
 import { prepareSearch } from "@/course/search";
+import { fold } from "@/rules/text";
 import type { Category, Word } from "@/types/content";
 
 import { CategoryList } from "./CategoryList";
@@ -19,17 +20,20 @@ function CountedScreen(props: ScreenProps): ReactNode {
   return <Screen aside={strings.words.count(useSearch().words.length)} {...props} />;
 }
 
-/** The list of results is drawn out of sight as soon as a search is `expected`. */
+/** The results are drawn under the categories once a search is `expected`. A letter uncovers them. */
 function CategoriesOrResults({ expected }: { expected: boolean }): ReactNode {
   const { query, subscribe, isSearching } = useSearch();
+  const covered = fold(query) === "";
   return (
     <>
       <Layer subscribe={subscribe} isShown={() => !isSearching()}>
-        <CategoryList />
+        <Box grow fill="page">
+          <CategoryList />
+        </Box>
       </Layer>
-      <Layer subscribe={subscribe} isShown={isSearching}>
-        {(expected || query !== "") && <WordResults />}
-      </Layer>
+      <Box grow aria-hidden={covered} inert={covered}>
+        {(expected || !covered) && <WordResults />}
+      </Box>
     </>
   );
 }

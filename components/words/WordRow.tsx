@@ -6,7 +6,7 @@ import { Box } from "@/components/ui/Box";
 import { joinStyles } from "@/components/ui/joinStyles";
 import { Later } from "@/components/ui/Later";
 import { LiveText } from "@/components/ui/LiveText";
-import { Text } from "@/components/ui/Text";
+import { Text, type TextProps } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS } from "@/constants/layout";
 import { type TextSize, TYPE_SCALE } from "@/constants/typeScale";
@@ -65,8 +65,13 @@ export function WordRow({ word, eagerAt, height, selected, last, onOpen }: Props
   const { language } = usePreferences();
   const { size, lines } = useMeaningType();
 
-  const show = (read: NewestProps["read"]): ReactNode =>
-    eagerAt === undefined ? read(word, language) : <Newest index={eagerAt} read={read} />;
+  function showing(read: NewestProps["read"], lineLimit: number): TextProps {
+    const numberOfLines = height && lineLimit;
+    if (eagerAt === undefined) return { numberOfLines, children: read(word, language) };
+    const children = <Newest index={eagerAt} read={read} />;
+    return { numberOfLines, children, dataSet: { liveLines: String(lineLimit) } };
+  }
+
   return (
     <Box
       row
@@ -86,13 +91,9 @@ export function WordRow({ word, eagerAt, height, selected, last, onOpen }: Props
           lang="es"
           strong={selected}
           tone={selected ? "accent" : "ink"}
-          numberOfLines={height && 1}
-        >
-          {show(withArticle)}
-        </Text>
-        <Text size={size} tone="muted" numberOfLines={height && lines}>
-          {show(meaningOf)}
-        </Text>
+          {...showing(withArticle, 1)}
+        />
+        <Text size={size} tone="muted" {...showing(meaningOf, lines)} />
       </Touchable>
       <Later>
         <PlayButton clip={clipOf.word(word)} text={word.headword} />

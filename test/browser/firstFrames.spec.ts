@@ -81,6 +81,36 @@ test("preparing the word list leaves the browser's Back and Forward as they were
   await expect(heading(page, "Learn")).toBeVisible();
 });
 
+test("results prepared under the categories cannot be seen or reached", async ({ page }) => {
+  await open(page, "/learn/vocabulary");
+  await expect(row(page, "Animals")).toBeVisible();
+  const categories = page.getByRole("main").locator("[data-layer]");
+  const before = await categories.screenshot();
+
+  await page.getByRole("searchbox").click();
+  const covered = page.getByRole("main").getByLabel("Play hola");
+  await covered.focus();
+  await expect(page.getByRole("searchbox")).toBeFocused();
+  await expect(button(page, "Play hola")).toBeHidden();
+  expect((await categories.screenshot()).equals(before)).toBe(true);
+});
+
+test("a first letter uncovers its results in its own frame", async ({ page }) => {
+  await open(page, "/learn/vocabulary");
+  await page.getByRole("searchbox").click();
+  const firstWord = page.getByRole("main").getByText("hola", { exact: true });
+  const shown = await firstWord.evaluate(
+    (word, category) => {
+      document.execCommand("insertText", false, "c");
+      return [word, category].map((element) => element.checkVisibility() && element.textContent);
+    },
+    await row(page, "All words").elementHandle()
+  );
+  expect(shown).toEqual(["con permiso", false]);
+  await row(page, "con permiso").click();
+  await expect(page).toHaveURL("/learn/vocabulary/word/con_permiso");
+});
+
 test("clearing a search returns to the categories where they were left", async ({ page }) => {
   await open(page, "/learn/vocabulary");
   await row(page, "Animals").scrollIntoViewIfNeeded();
