@@ -1,3 +1,5 @@
+import memoizeOne from "memoize-one";
+
 import lessons from "@/assets/content/lessons.json";
 import units from "@/assets/content/units.json";
 import type { DeckCard } from "@/rules/deck";
@@ -16,11 +18,11 @@ export function lessonsOf(unit: Unit): Lesson[] {
 export const WORD_IDS = LESSONS.flatMap(wordIdsOf);
 
 /** The learner's cards in course order. A card whose word has left the course stays stored, unseen. */
-export function deckOf(cards: Table<ReviewCard>): DeckCard[] {
+export const deckOf = memoizeOne((cards: Table<ReviewCard>): DeckCard[] => {
   const deck: DeckCard[] = [];
   for (const wordId of WORD_IDS) {
     const card = cards[wordId];
     if (card) deck.push({ wordId, card });
   }
   return deck;
-}
+});

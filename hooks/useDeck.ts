@@ -1,13 +1,19 @@
+import memoizeOne from "memoize-one";
+
 import { deckOf } from "@/course/lessons";
 import { type DeckCard, dueBy } from "@/rules/deck";
 import { isMastered } from "@/rules/scheduling";
 
 import { useNow, useProgress } from "./useProgress";
 
+// Several parts of a screen ask, and a full deck is too long to go through for each of them.
+const sharedDueBy = memoizeOne(dueBy);
+const countMastered = memoizeOne(
+  (deck: DeckCard[]): number => deck.filter(({ card }) => isMastered(card)).length
+);
+
 export function useDeck(): { deck: DeckCard[]; due: DeckCard[]; mastered: number; now: Date } {
-  const cards = useProgress("cards");
+  const deck = deckOf(useProgress("cards"));
   const now = useNow();
-  const deck = deckOf(cards);
-  const mastered = deck.filter(({ card }) => isMastered(card)).length;
-  return { deck, due: dueBy(deck, now), mastered, now };
+  return { deck, due: sharedDueBy(deck, now), mastered: countMastered(deck), now };
 }
