@@ -89,7 +89,6 @@ export function AccentLesson({ cell, verdict }: { cell: Cell; verdict: Almost })
         {syllables.map((syllable, index) => (
           <Pill
             key={index}
-            lang="es"
             {...(index === stressed
               ? { fill: "almost", tone: "onFill", strong: true }
               : { fill: "page", tone: "muted" })}

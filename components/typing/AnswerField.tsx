@@ -1,13 +1,22 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import {
+  type ReactNode,
+  type Ref,
+  useDeferredValue,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, TextInput } from "react-native";
 
+import { joinStyles } from "@/components/ui/joinStyles";
+import { paintsOf } from "@/components/ui/sheetStyles";
 import { TextField } from "@/components/ui/TextField";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { LONGEST_ANSWER, type Verdict } from "@/rules/verdict";
 
 export type AnswerFieldHandle = {
   focus: () => void;
-  blur: () => void;
   insert: (letter: string) => void;
 };
 
@@ -23,15 +32,21 @@ type Props = {
 
 export function AnswerField({ ref, text, verdict, compact, onChange, onSubmit }: Props): ReactNode {
   const { colours, strings } = usePreferences();
-  const edge = colours[verdict ?? "accent"];
+  const { outlines, focusRings } = paintsOf(colours);
+  const edge = verdict ?? "accent";
   const input = useRef<TextInput>(null);
   const selection = useRef({ start: 0, end: 0 });
   // The cursor is the platform's to move, except just after an accent key.
   const [placed, setPlaced] = useState<{ start: number; end: number }>();
 
+  // An explanation is drawn first, and then gets the room that the keyboard takes.
+  const explained = useDeferredValue(verdict !== undefined && verdict !== "correct");
+  useLayoutEffect(() => {
+    if (explained) input.current?.blur();
+  }, [explained]);
+
   useImperativeHandle(ref, () => ({
     focus: () => input.current?.focus(),
-    blur: () => input.current?.blur(),
     insert: (letter) => {
       const before = text.slice(0, selection.current.start) + letter;
       const next = before + text.slice(selection.current.end);
@@ -66,14 +81,12 @@ export function AnswerField({ ref, text, verdict, compact, onChange, onSubmit }:
         selection.current = nativeEvent.selection;
         setPlaced(undefined);
       }}
-      style={[
-        styles.field,
-        { borderColor: edge, outlineColor: edge, paddingVertical: compact ? 5 : 15 },
-      ]}
+      style={[joinStyles(styles, "field", { compact }), outlines[edge], focusRings[edge]]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   field: { borderWidth: 2, textAlign: "center" },
+  compact: { paddingVertical: 5 },
 });

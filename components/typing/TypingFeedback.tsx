@@ -6,6 +6,7 @@ import { Appear } from "@/components/ui/Appear";
 import { Box } from "@/components/ui/Box";
 import { Later } from "@/components/ui/Later";
 import { Explanation } from "@/components/ui/Marked";
+import { gapOf } from "@/components/ui/sheetStyles";
 import { Span, Text } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
 import { TOUCH_TARGET } from "@/constants/layout";
@@ -78,7 +79,7 @@ export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict
       ? strings.typing.faults[verdict.fault]
       : strings.typing.mistakes[verdict.mistake.kind];
   return (
-    <Appear style={{ gap: short ? 6 : 10 }}>
+    <Appear style={gapOf(short ? 6 : 10)}>
       <VerdictLine
         kind={kind}
         size={short || reason.length > 21 ? "body" : "title"}

@@ -53,8 +53,6 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
     setNudged(!result);
     const soFar = result && turns.answer(result);
     if (!soFar) return;
-    // An explanation needs the room that the keyboard takes.
-    if (result.kind !== "correct") field.current?.blur();
     haptic(result.kind);
     record(typeForm(asked, result.kind === "correct", missedBefore(round, asked, position)));
     if (soFar.length === cells.length) onComplete?.();

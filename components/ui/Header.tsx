@@ -1,5 +1,5 @@
 import type { Href } from "expo-router";
-import { type ReactNode, useContext } from "react";
+import { type ReactNode, useContext, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { useLayout } from "@/contexts/LayoutContext";
@@ -32,6 +32,8 @@ export function Header({ title, lang, backTo, closeTo, aside, progress }: Header
   const parent = step ? "/" : (closeTo ?? backTo);
   const leave = useLeave(parent ?? "/");
   const exit = step || closeTo ? "close" : "back";
+  // The bar moves a frame after the answer's feedback.
+  const fraction = useDeferredValue(progress);
   const note = typeof aside === "string" && (
     <Text size="small" tone="muted">
       {aside}
@@ -57,7 +59,7 @@ export function Header({ title, lang, backTo, closeTo, aside, progress }: Header
         </Box>
         {note ? !largeText && note : aside}
       </Box>
-      {progress !== undefined && <ProgressBar fraction={progress} label={strings.roundProgress} />}
+      {fraction !== undefined && <ProgressBar fraction={fraction} label={strings.roundProgress} />}
     </Box>
   );
 }

@@ -5,6 +5,7 @@ import { RADIUS } from "@/constants/layout";
 import type { TextSize } from "@/constants/typeScale";
 import { usePreferences } from "@/contexts/PreferencesContext";
 
+import { paintsOf } from "./sheetStyles";
 import { typeStyle } from "./Text";
 
 type Props = TextInputProps & { size: TextSize; ref?: Ref<TextInput> };
@@ -12,6 +13,7 @@ type Props = TextInputProps & { size: TextSize; ref?: Ref<TextInput> };
 /** A field that leaves spelling to the learner: no capitals, corrections or suggestions. */
 export function TextField({ size, style, ...props }: Props): ReactNode {
   const { colours } = usePreferences();
+  const { tones, fills, focusRings } = paintsOf(colours);
   // A line height pushes the text of an iOS field off centre.
   const { fontFamily, fontSize } = typeStyle(size);
   return (
@@ -29,14 +31,11 @@ export function TextField({ size, style, ...props }: Props): ReactNode {
       cursorColor={colours.accent}
       selectionHandleColor={colours.accent}
       style={[
+        { fontFamily, fontSize },
         styles.field,
-        {
-          fontFamily,
-          fontSize,
-          color: colours.ink,
-          backgroundColor: colours.card,
-          outlineColor: colours.accent,
-        },
+        tones.ink,
+        fills.card,
+        focusRings.accent,
         style,
       ]}
       {...props}

@@ -7,7 +7,7 @@ import type { Colour, Palette } from "@/constants/palette";
 // On the web a style from a sheet is a ready class name, while a plain object is translated on
 // every draw. These are the styles that nearly every Box and Text has.
 
-type Paint = { color?: string; backgroundColor?: string; borderColor?: string };
+type Paint = Partial<Record<"color" | "backgroundColor" | "borderColor" | "outlineColor", string>>;
 
 function paint(palette: Palette, property: keyof Paint): Record<Colour, Paint> {
   return StyleSheet.create(mapValues(palette, (colour) => ({ [property]: colour })));
@@ -17,6 +17,7 @@ export const paintsOf = memoize((palette: Palette) => ({
   tones: paint(palette, "color"),
   fills: paint(palette, "backgroundColor"),
   outlines: paint(palette, "borderColor"),
+  focusRings: paint(palette, "outlineColor"),
 }));
 
 export const gapOf = memoize((gap: number) => StyleSheet.create({ spaced: { gap } }).spaced);
