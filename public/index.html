@@ -46,7 +46,7 @@
         contain: strict;
         font-family: SourceSerif4-Regular;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#3b352b, #d6d3d1);
         outline-offset: -2px;
       }

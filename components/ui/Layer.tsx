@@ -27,6 +27,6 @@ export function Layer({ subscribe, isShown, children }: LayerProps): ReactNode {
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", inset: 0, zIndex: 1 },
-  // The shown layer takes every touch, so the hidden one need not be restyled to refuse them.
+  // What lies above takes every touch, so a hidden layer need not be restyled to refuse them.
   hidden: { opacity: 0, zIndex: 0 },
 });

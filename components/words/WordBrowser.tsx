@@ -31,7 +31,8 @@ function CategoriesOrResults({ expected }: { expected: boolean }): ReactNode {
           <CategoryList />
         </Box>
       </Layer>
-      <Box grow aria-hidden={covered} inert={covered}>
+      {/* A phone would drop this plain view, and let touches through to the hidden categories. */}
+      <Box grow collapsable={false} aria-hidden={covered} inert={covered}>
         {(expected || !covered) && <WordResults />}
       </Box>
     </>
