@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
 import { Panes } from "@/components/ui/Grid";
+import { Later } from "@/components/ui/Later";
 import { Markdown } from "@/components/ui/Markdown";
 import { Example } from "@/components/ui/Marked";
 import { Screen } from "@/components/ui/Screen";
@@ -30,7 +31,7 @@ export function ArticlePage({ article, action, ...header }: Props): ReactNode {
         <Card>
           <Markdown lines={article.bodyMd[language]} />
         </Card>
-        <>
+        <Later>
           <Card gap={14}>
             <Text role="heading" aria-level={2} size="title" strong>
               {strings.examples}
@@ -40,7 +41,7 @@ export function ArticlePage({ article, action, ...header }: Props): ReactNode {
             ))}
           </Card>
           <Button {...action} />
-        </>
+        </Later>
       </Panes>
     </Screen>
   );

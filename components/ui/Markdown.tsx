@@ -1,5 +1,5 @@
 import { lexer, type MarkedToken, type Token, type Tokens } from "marked";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/layout";
@@ -9,6 +9,9 @@ import { Box } from "./Box";
 import { Icon } from "./Icon";
 import { joinStyles } from "./joinStyles";
 import { Span, type SpanProps, Text } from "./Text";
+
+/** A longer text draws the rest of its blocks a frame later. */
+const OPENING_BLOCKS = 4;
 
 // Course text keeps italics for Spanish.
 const SPANS: Record<string, SpanProps> = {
@@ -89,9 +92,11 @@ function Block({ token, first }: { token: MarkedToken; first: boolean }): ReactN
 }
 
 export function Markdown({ lines }: { lines: string[] }): ReactNode {
+  const blocks = lexer(lines.join("\n"));
+  const whole = useDeferredValue(true, false);
   return (
     <Box gap={GAP}>
-      {lexer(lines.join("\n")).map((token, index) => (
+      {(whole ? blocks : blocks.slice(0, OPENING_BLOCKS)).map((token, index) => (
         <Block key={index} token={token as MarkedToken} first={index === 0} />
       ))}
     </Box>
