@@ -2,10 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
+import { useLayout } from "@/contexts/LayoutContext";
 import type { Language } from "@/types/content";
 
 import { Box } from "./Box";
 import { Icon } from "./Icon";
+import { joinStyles } from "./joinStyles";
 import { OPTION_LOOKS } from "./Option";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -13,6 +15,7 @@ import { Touchable } from "./Touchable";
 type Props = { label: string; lang?: Language; detail?: string; on: boolean; onPress: () => void };
 
 export function CheckTile({ label, lang, detail, on, onPress }: Props): ReactNode {
+  const { roomy, tall } = useLayout();
   return (
     <Touchable
       role="checkbox"
@@ -21,10 +24,10 @@ export function CheckTile({ label, lang, detail, on, onPress }: Props): ReactNod
       row
       {...OPTION_LOOKS[on ? "chosen" : "plain"]}
       onPress={onPress}
-      style={styles.tile}
+      style={joinStyles(styles, "tile", { grand: roomy && tall })}
     >
       <Box grow>
-        <Text size={detail ? "body" : "small"} lang={lang}>
+        <Text size={roomy ? "body" : "small"} lang={lang}>
           {label}
         </Text>
         {detail && <Text size="caption">{detail}</Text>}
@@ -36,4 +39,5 @@ export function CheckTile({ label, lang, detail, on, onPress }: Props): ReactNod
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderWidth: 1, borderRadius: RADIUS.tile, padding: 9 },
+  grand: { padding: 14 },
 });

@@ -12,11 +12,11 @@ import { Label } from "./Text";
 /** A longer group draws the rest of its rows a frame later. */
 const SCREENFUL = 11;
 
-type SectionProps = { label: string; aside?: ReactNode; children: ReactNode };
+type SectionProps = { label: string; aside?: ReactNode; fills?: boolean; children: ReactNode };
 
-export function Section({ label, aside, children }: SectionProps): ReactNode {
+export function Section({ label, aside, fills, children }: SectionProps): ReactNode {
   return (
-    <Box>
+    <Box style={fills && styles.fills}>
       <Box spread wrap gap={4} style={styles.heading}>
         <Label role="heading" aria-level={2}>
           {label}
@@ -57,6 +57,7 @@ export function SplitGroup({ children }: { children: ReactNode[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fills: { flexGrow: 1 },
   heading: { minHeight: 38, paddingHorizontal: 4 },
   group: { borderRadius: RADIUS.card, overflow: "hidden" },
 });

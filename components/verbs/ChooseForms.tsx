@@ -62,6 +62,7 @@ export function ChooseForms(): ReactNode {
     >
       <Section
         label={strings.places.verbs}
+        fills={upright}
         aside={
           <TextButton
             label={everyVerb ? verbs.clearAll : verbs.selectAll}
@@ -69,7 +70,7 @@ export function ChooseForms(): ReactNode {
           />
         }
       >
-        <Grid columns={sideways ? 5 : columns} gap={8}>
+        <Grid columns={sideways ? 5 : columns} gap={8} fills={upright}>
           {VERBS.map((verb) => (
             <CheckTile
               key={verb.id}

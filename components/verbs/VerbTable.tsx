@@ -6,6 +6,7 @@ import { Box } from "@/components/ui/Box";
 import { Button, ButtonRow } from "@/components/ui/Button";
 import { Group, SplitGroup } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
+import { joinStyles } from "@/components/ui/joinStyles";
 import { Explanation, Sentence } from "@/components/ui/Marked";
 import { Span, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -62,7 +63,7 @@ export function VerbTable({ verb, tense, split, action }: Props): ReactNode {
               accessibilityLanguage="es"
               outline={speaking ? "accent" : "card"}
               onPress={() => playlist.playOne(index)}
-              style={styles.row}
+              style={joinStyles(styles, "row", { low: split })}
             >
               <Box grow wrap={!largeText}>
                 <Text
@@ -98,6 +99,7 @@ export function VerbTable({ verb, tense, split, action }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, borderLeftWidth: 4, paddingLeft: 12, paddingRight: 16, paddingVertical: 6 },
+  low: { minHeight: 48 },
   person: { minWidth: "46%", paddingRight: 8 },
   pattern: { paddingHorizontal: 4 },
 });

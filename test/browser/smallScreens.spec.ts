@@ -28,5 +28,7 @@ for (const [address, action] of [
     await page.setViewportSize({ width: 844, height: 390 });
     await open(page, address);
     await expect(button(page, action)).toBeInViewport({ ratio: 0.95 });
+    await page.setViewportSize({ width: 740, height: 360 });
+    await expect(button(page, action)).toBeInViewport({ ratio: 0.95 });
   });
 }
