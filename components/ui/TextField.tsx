@@ -8,10 +8,10 @@ import { usePreferences } from "@/contexts/PreferencesContext";
 import { paintsOf } from "./sheetStyles";
 import { typeStyle } from "./Text";
 
-type Props = TextInputProps & { size: TextSize; ref?: Ref<TextInput> };
+export type TextFieldProps = TextInputProps & { size: TextSize; ref?: Ref<TextInput> };
 
 /** A field that leaves spelling to the learner: no capitals, corrections or suggestions. */
-export function TextField({ size, style, ...props }: Props): ReactNode {
+export function TextField({ size, style, ...props }: TextFieldProps): ReactNode {
   const { colours } = usePreferences();
   const { tones, fills, focusRings } = paintsOf(colours);
   // A line height pushes the text of an iOS field off centre.

@@ -4,8 +4,8 @@ import { StyleSheet, type TextInput } from "react-native";
 import { Box } from "@/components/ui/Box";
 import { IconButton } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
+import { LiveField } from "@/components/ui/LiveField";
 import { Text } from "@/components/ui/Text";
-import { TextField } from "@/components/ui/TextField";
 import { GAP } from "@/constants/layout";
 import { TYPE_SCALE } from "@/constants/typeScale";
 import { useLayout } from "@/contexts/LayoutContext";
@@ -15,7 +15,6 @@ import { LONGEST_QUERY } from "@/course/search";
 
 const PADDING = 16;
 
-/** The field holds its own text, so that typing never waits for a redraw. */
 export function SearchField({ onFocus }: { onFocus: () => void }): ReactNode {
   const { strings } = usePreferences();
   const { narrow, largeText, textScale } = useLayout();
@@ -33,7 +32,7 @@ export function SearchField({ onFocus }: { onFocus: () => void }): ReactNode {
   return (
     <Box gap={4} style={styles.frame}>
       <Box style={[styles.centring, { height }]}>
-        <TextField
+        <LiveField
           ref={field}
           role="searchbox"
           aria-label={strings.words.search}

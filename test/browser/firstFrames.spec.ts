@@ -111,6 +111,29 @@ test("a first letter uncovers its results in its own frame", async ({ page }) =>
   await expect(page).toHaveURL("/learn/vocabulary/word/con_permiso");
 });
 
+test("a search follows dead keys, deleting and a repeated query, and Enter ends it", async ({
+  page,
+}) => {
+  await open(page, "/learn/vocabulary");
+  const field = page.getByRole("searchbox");
+  await field.pressSequentially("pap");
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Input.imeSetComposition", { text: "´", selectionStart: 1, selectionEnd: 1 });
+  await page.keyboard.insertText("é");
+  await expect(field).toHaveValue("papé");
+  await expect(button(page, "Play papel")).toBeVisible();
+  await expect(button(page, "Play papá")).toBeHidden();
+  await field.press("Backspace");
+  await expect(button(page, "Play papá")).toBeVisible();
+
+  await button(page, "Clear the search").click();
+  await expect(button(page, "Play papá")).toBeHidden();
+  await page.keyboard.insertText("pap");
+  await field.press("Enter");
+  await expect(field).not.toBeFocused();
+  await expect(button(page, "Play papá")).toBeVisible();
+});
+
 test("clearing a search returns to the categories where they were left", async ({ page }) => {
   await open(page, "/learn/vocabulary");
   await row(page, "Animals").scrollIntoViewIfNeeded();
