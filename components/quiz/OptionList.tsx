@@ -26,7 +26,8 @@ export function OptionList({
 }: Props): ReactNode {
   const { roomy } = useLayout();
   useKeys((key) => Number(key) - 1 in options && (() => onChoose(Number(key) - 1)));
-  // The round ignores a second answer anyway, so the feedback need not wait for this.
+  // The round ignores a second answer anyway, so the feedback need not wait for this. Only the
+  // chosen option closes at once: it may have the focus, and would take the next Enter.
   const closed = useDeferredValue(Boolean(reply)) && Boolean(reply);
   const listed = options
     .map((text, index) => ({ text, index, state: optionState(index, answerIndex, reply) }))
@@ -34,7 +35,13 @@ export function OptionList({
   return (
     <Grid columns={roomy ? 2 : 1} gap={roomy ? GAP : 8}>
       {listed.map((option) => (
-        <Option key={option.index} {...option} lang={lang} disabled={closed} onChoose={onChoose} />
+        <Option
+          key={option.index}
+          {...option}
+          lang={lang}
+          disabled={closed || option.index === reply?.option}
+          onChoose={onChoose}
+        />
       ))}
     </Grid>
   );

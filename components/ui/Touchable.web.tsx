@@ -21,6 +21,8 @@ export function Touchable({
   }
 
   function pressByKey(event: KeyboardEvent): void {
+    // A control keeps the focus for a frame after it is disabled.
+    if (disabled) return;
     if (event.key !== "Enter" && event.key !== " ") return;
     // The screen's own shortcuts must not hear the key as well.
     event.stopPropagation();

@@ -85,6 +85,17 @@ test("Enter goes on after a focused option was answered with Enter", async ({ pa
   await expect(text(page, "2 of 10")).toBeVisible();
 });
 
+test("Enter goes on while the answered option still has the focus", async ({ page }) => {
+  await open(page, "/quiz/quick");
+  const option = await rightOption(page);
+  await option.evaluate(async (element: HTMLElement) => {
+    element.click();
+    await Promise.resolve();
+    element.dispatchEvent(new KeyboardEvent("keydown", { key: "Enter", bubbles: true }));
+  });
+  await expect(text(page, "2 of 10")).toBeVisible();
+});
+
 test("Space turns a card after review was opened from the keyboard", async ({ page }) => {
   await open(page, "/practice", { cards: { arbol: dueCard() } });
   await button(page, "Start review").press("Enter");
