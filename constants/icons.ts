@@ -271,3 +271,8 @@ export const ICONS = {
 };
 
 export type IconName = keyof typeof ICONS;
+
+/** Each icon is one filled path. Drawing that spares parsing its markup every time. */
+export function pathOf(name: IconName): string {
+  return ICONS[name].body.slice('<path fill="currentColor" d="'.length, -'"/>'.length);
+}

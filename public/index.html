@@ -71,6 +71,11 @@
       [data-pressable="true"]:active {
         opacity: 0.6;
       }
+      .icon {
+        flex-shrink: 0;
+        /* No icon leaves its box, and each clip is more to paint. */
+        overflow: visible;
+      }
       [data-layer] {
         position: absolute;
         inset: 0;

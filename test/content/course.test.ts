@@ -1,7 +1,7 @@
 import { mapValues, range, uniq } from "es-toolkit";
 
 import { CATEGORY_EMBLEMS, DIALOGUE_EMBLEMS, EXERCISE_EMBLEMS } from "@/constants/emblems";
-import { ICONS } from "@/constants/icons";
+import { ICONS, pathOf } from "@/constants/icons";
 import { BADGES } from "@/course/badges";
 import { CATEGORIES } from "@/course/categories";
 import { DIALOGUES } from "@/course/dialogues";
@@ -73,6 +73,10 @@ test.each<[string, Items, Record<string, string>]>([
 ])("every %s has an emblem that exists", (_name, items, emblems) => {
   expect(breaking(items, ({ id }) => emblems[id] in ICONS)).toEqual([]);
   expect(Object.keys(emblems)).toHaveLength(items.length);
+});
+
+test("every icon is a single path", () => {
+  expect(Object.keys(ICONS).filter((name) => !/^m[\w .-]+$/i.test(pathOf(name)))).toEqual([]);
 });
 
 describe("badges", () => {
