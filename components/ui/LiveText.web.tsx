@@ -5,9 +5,13 @@ import type { LiveTextProps } from "./LiveText";
 /** Writes to the page directly, because React's way down through the navigators is most of the cost. */
 export function LiveText({ subscribe, read }: LiveTextProps): ReactNode {
   function follow(span: HTMLSpanElement): () => void {
-    const text = document.createTextNode(read());
+    let shown = read();
+    const text = document.createTextNode(shown);
     span.replaceChildren(text);
-    return subscribe(() => (text.data = read()));
+    return subscribe(() => {
+      const newest = read();
+      if (newest !== shown) text.data = shown = newest;
+    });
   }
 
   return <span ref={follow} />;

@@ -30,7 +30,7 @@ export function WordList({ selected, onOpen }: Props): ReactNode {
   // Rows are all of one height, unless large text has to wrap.
   const estimate = useRowHeight();
   const height = largeText ? undefined : estimate;
-  const eagerRows = height ? Math.min(SCREENFUL, Math.ceil(listHeight / height)) : 0;
+  const eagerRows = height ? Math.min(SCREENFUL, Math.ceil((listHeight - clearance) / height)) : 0;
 
   // New results start from the best match.
   useEffect(() => {
