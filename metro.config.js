@@ -5,10 +5,10 @@ const config = getDefaultConfig(__dirname);
 // What these files import runs as their exercise opens, so that its first answer does not wait.
 const ANSWER_PATH = [
   "./components/quiz/ChoiceRound.tsx",
-  "./components/typing/AccentLesson.tsx",
-  "./components/typing/TypingFeedback.tsx",
   "./components/typing/TypingRound.tsx",
+  "./components/ui/VerdictLine.tsx",
   "./hooks/useRecord.ts",
+  "./hooks/useTurns.ts",
   "./rules/activity.ts",
 ];
 const blockList = Object.fromEntries(ANSWER_PATH.map((file) => [require.resolve(file), true]));

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
+import { useStore } from "@/contexts/ProgressContext";
 import { freshSeed } from "@/device/seed";
-import { useProgress } from "@/hooks/useProgress";
 import { seededRandom } from "@/rules/random";
 import { pickCells, type RoundPlan } from "@/rules/typingRound";
 import type { Cell } from "@/types/content";
@@ -15,8 +15,9 @@ export function Typing({
   plan,
   ...props
 }: ExerciseProps & { plan: RoundPlan; mode: TypingMode }): ReactNode {
-  const forms = useProgress("forms");
-  const pick = (from: RoundPlan): Cell[] => pickCells(from, forms, seededRandom(freshSeed()));
+  const store = useStore();
+  const pick = (from: RoundPlan): Cell[] =>
+    pickCells(from, store.getSnapshot().progress.forms, seededRandom(freshSeed()));
   const [{ cells, number }, setRound] = useState(() => ({ cells: pick(plan), number: 1 }));
 
   function goAgain(misses: Cell[]): void {

@@ -2,11 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { PlayButtons } from "@/components/audio/PlayButton";
-import { Appear } from "@/components/ui/Appear";
 import { Box } from "@/components/ui/Box";
 import { Later } from "@/components/ui/Later";
 import { Explanation } from "@/components/ui/Marked";
-import { gapOf } from "@/components/ui/sheetStyles";
 import { Span, Text } from "@/components/ui/Text";
 import { VerdictLine } from "@/components/ui/VerdictLine";
 import { TOUCH_TARGET } from "@/constants/layout";
@@ -79,7 +77,7 @@ export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict
       ? strings.typing.faults[verdict.fault]
       : strings.typing.mistakes[verdict.mistake.kind];
   return (
-    <Appear style={gapOf(short ? 6 : 10)}>
+    <Box gap={short ? 6 : 10}>
       <VerdictLine
         kind={kind}
         size={short || reason.length > 21 ? "body" : "title"}
@@ -103,7 +101,7 @@ export function TypingFeedback({ cell, verdict }: { cell: Cell; verdict: Verdict
           </Text>
         )}
       {!sideways && <TypingLesson cell={cell} verdict={verdict} />}
-    </Appear>
+    </Box>
   );
 }
 

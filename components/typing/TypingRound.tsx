@@ -1,6 +1,7 @@
-import { type ReactNode, useRef, useState } from "react";
+import { Activity, type ReactNode, useRef, useState } from "react";
 
 import { ActionCard } from "@/components/ui/ActionCard";
+import { Appear } from "@/components/ui/Appear";
 import { Card } from "@/components/ui/Box";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
@@ -45,11 +46,12 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
   const queue = typingQueue(round);
   const cell = queue.at(position);
   const verdict = answers.at(position);
+  // The text is judged as it is typed, so that its feedback can be drawn unseen before Check.
+  const result = verdict ?? (cell && judge(text, cell, CELLS, mode));
   const secondTry = position >= cells.length;
   const title = mode === "dictation" ? strings.typing.modes.dictation : strings.places.typing;
 
   function check(asked: Cell): void {
-    const result = judge(text, asked, CELLS, mode);
     setNudged(!result);
     const soFar = result && turns.answer(result);
     if (!soFar) return;
@@ -114,11 +116,14 @@ export function TypingRound({ cells, mode, onComplete, ...summary }: Props): Rea
         <ActionCard
           pane={sideways}
           feedback={
-            verdict ? (
-              <TypingFeedback cell={cell} verdict={verdict} />
-            ) : (
-              <AccentKeys onPress={(letter) => field.current?.insert(letter)} />
-            )
+            <>
+              {!verdict && <AccentKeys onPress={(letter) => field.current?.insert(letter)} />}
+              <Appear key={position} waiting={!verdict}>
+                <Activity mode={verdict ? "visible" : "hidden"}>
+                  {result && <TypingFeedback cell={cell} verdict={result} />}
+                </Activity>
+              </Appear>
+            </>
           }
         >
           <Button

@@ -9,19 +9,24 @@ import Animated, {
 
 import { FADE_MILLISECONDS } from "@/constants/layout";
 
-export type AppearProps = ViewProps & { spring?: boolean };
+export type AppearProps = ViewProps & {
+  spring?: boolean;
+  /** Holds the animation at its start, for content that is not shown yet. */
+  waiting?: boolean;
+};
 
 /** Fades in, or springs in for a result. Reanimated skips both when motion is reduced. */
-export function Appear({ spring, style, ...props }: AppearProps): ReactNode {
+export function Appear({ spring, waiting, style, ...props }: AppearProps): ReactNode {
   const shown = useSharedValue(0);
 
   useEffect(() => {
+    if (waiting) return;
     shown.set(
       spring
         ? withSpring(1, { duration: 450, dampingRatio: 0.6 })
         : withTiming(1, { duration: FADE_MILLISECONDS })
     );
-  }, [shown, spring]);
+  }, [shown, spring, waiting]);
 
   const motion = useAnimatedStyle(() =>
     spring

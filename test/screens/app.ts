@@ -107,6 +107,15 @@ export function text(content: Name) {
   return screen.queryAllByText(content)[0] ?? null;
 }
 
+function textOf(node: Drawn | string): string {
+  return typeof node === "string" ? node : (node.children ?? []).map(textOf).join("");
+}
+
+/** All the text that is drawn. Unlike a query, it leaves out what an Activity hides. */
+export function drawnText() {
+  return [screen.toJSON()].flat().map(textOf).join("");
+}
+
 export async function tap(element: ReturnType<typeof control>) {
   fireEvent.press(element);
   await wait();

@@ -9,6 +9,7 @@ import {
   control,
   device,
   doubleTap,
+  drawnText,
   open,
   press,
   restart,
@@ -72,6 +73,18 @@ test("a form missed in a table's round returns once, and stays missed", async ()
 });
 
 describe("feedback", () => {
+  test.each(["hablé", "hable", "habl"])("%s gives nothing away before Check", async (typed) => {
+    await ask("hablé");
+    await type("Your answer", typed);
+    await wait(1000);
+    expect(drawnText()).not.toMatch(/Correct|Almost|Incorrect|hablé/);
+    expect(announcements().join()).not.toContain("hablé");
+    expect(device.speaker.audible).toEqual([]);
+    expect(await savedPoints()).toBe(0);
+    await press("Check");
+    expect(drawnText()).toContain("hablé");
+  });
+
   test("a form without an accent is not contrasted with itself", async () => {
     await ask("hablo");
     await checkForm("háblo");
