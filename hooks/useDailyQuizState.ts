@@ -2,12 +2,12 @@ import { usePreferences } from "@/contexts/PreferencesContext";
 import { dateKey } from "@/rules/calendar";
 import { QUIZ_LENGTH, scoreOf } from "@/rules/quizzes";
 
-import { useNow, useProgress } from "./useProgress";
+import { useClock, useProgress } from "./useProgress";
 
 /** Where today's quiz stands, in words. It has a score once it is finished. */
 export function useDailyQuizState(): { detail: string; score?: number } {
   const { strings } = usePreferences();
-  const results = useProgress("dailyQuizzes")[dateKey(useNow())] ?? [];
+  const results = useProgress("dailyQuizzes")[useClock(dateKey)] ?? [];
   if (results.length === QUIZ_LENGTH)
     return { detail: strings.quiz.doneToday, score: scoreOf(results) };
   return {

@@ -4,6 +4,7 @@ import { useSyncExternalStore } from "react";
 
 import { useStore } from "@/contexts/ProgressContext";
 import type { Snapshot } from "@/device/ProgressStore";
+import { visibleStreak } from "@/rules/streak";
 import type { Progress } from "@/types/progress";
 
 type Navigation = BottomTabNavigationProp<Record<string, undefined>>;
@@ -37,4 +38,13 @@ export function useWholeProgress(): Progress {
 
 export function useNow(): Date {
   return useWhileFocused(({ now }) => now);
+}
+
+/** A reading of the time. Its reader is redrawn when the reading changes, not every minute. */
+export function useClock<Reading extends string | number>(read: (now: Date) => Reading): Reading {
+  return useWhileFocused(({ now }) => read(now));
+}
+
+export function useStreak(): number {
+  return useWhileFocused(({ progress, now }) => visibleStreak(progress.stats, now));
 }

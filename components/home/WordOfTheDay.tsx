@@ -13,7 +13,7 @@ import { GUTTER, TOUCH_TARGET } from "@/constants/layout";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { useVocabulary, VocabularyProvider } from "@/contexts/VocabularyContext";
 import { clipOf } from "@/course/clips";
-import { useNow } from "@/hooks/useProgress";
+import { useClock } from "@/hooks/useProgress";
 import { dayNumber } from "@/rules/calendar";
 import { wordOfTheDay } from "@/rules/words";
 
@@ -53,7 +53,7 @@ function Entry({ day }: { day: number }): ReactNode {
 
 export function WordOfTheDay(): ReactNode {
   const { strings } = usePreferences();
-  const day = dayNumber(useNow());
+  const day = useClock(dayNumber);
   return (
     <Card gap={0} style={styles.card}>
       <Label>{strings.words.ofTheDay}</Label>

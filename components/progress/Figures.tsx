@@ -8,20 +8,20 @@ import { useLayout } from "@/contexts/LayoutContext";
 import { usePreferences } from "@/contexts/PreferencesContext";
 import { LESSONS } from "@/course/lessons";
 import { useDeck } from "@/hooks/useDeck";
-import { useProgress } from "@/hooks/useProgress";
+import { useProgress, useStreak } from "@/hooks/useProgress";
 import { countDone } from "@/rules/lessons";
-import { visibleStreak } from "@/rules/streak";
 
 export function Figures(): ReactNode {
   const { strings } = usePreferences();
   const { figures } = strings.progress;
-  const { mastered, now } = useDeck();
+  const { mastered } = useDeck();
   const { narrow } = useLayout();
-  const stats = useProgress("stats");
+  const streak = useStreak();
+  const { bestStreak } = useProgress("stats");
   const lessons = useProgress("lessons");
   const values: [string, number][] = [
-    [figures.streak, visibleStreak(stats, now)],
-    [figures.bestStreak, stats.bestStreak],
+    [figures.streak, streak],
+    [figures.bestStreak, bestStreak],
     [figures.lessons, countDone(LESSONS, lessons)],
     [figures.mastered, mastered],
   ];
