@@ -1,7 +1,6 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Box } from "@/components/ui/Box";
 import { Panes } from "@/components/ui/Grid";
 import { Group, Section } from "@/components/ui/Group";
 import { Icon } from "@/components/ui/Icon";
@@ -22,6 +21,11 @@ export function DialogueList(): ReactNode {
   const router = useRouter();
   const records = useProgress("dialogues");
 
+  function detailOf({ id, lines, register }: Dialogue): string {
+    const about = `${dialogues.lineCount(lines.length)} · ${dialogues.registers[register]}`;
+    return records[id]?.rolePlayed ? `${about} · ${dialogues.rolePlayed}` : about;
+  }
+
   const area = (name: Dialogue["area"]): ReactNode => (
     <Section label={dialogues.areas[name]}>
       <Group>
@@ -29,18 +33,9 @@ export function DialogueList(): ReactNode {
           <Row
             key={dialogue.id}
             title={titleOf(dialogue)}
-            detail={`${dialogues.lineCount(dialogue.lines.length)} · ${dialogues.registers[dialogue.register]}`}
+            detail={detailOf(dialogue)}
             emblem={<Icon name={DIALOGUE_EMBLEMS[dialogue.id]} />}
-            status={
-              records[dialogue.id] && (
-                <Box row gap={6}>
-                  {records[dialogue.id]?.rolePlayed && (
-                    <StatusMark icon="masks" tone="accent" label={dialogues.rolePlayed} />
-                  )}
-                  <StatusMark icon="correct" label={strings.done} />
-                </Box>
-              )
-            }
+            status={records[dialogue.id] && <StatusMark icon="correct" label={strings.done} />}
             onPress={() => router.navigate(`/learn/dialogues/${dialogue.id}`)}
           />
         ))}

@@ -57,4 +57,7 @@ test("role-play speaks the other part and hides the learner's until Reveal", asy
 
   await button(page, "Play the other part").click();
   await expect(text(page, lines.find(({ speaker }) => speaker !== part).en)).toBeVisible();
+
+  await page.goto("/learn/dialogues");
+  await expect(button(page, /^Breakfast/)).toHaveAccessibleName(/Role-played Done$/);
 });
