@@ -5,6 +5,7 @@ import { Box, Card } from "@/components/ui/Box";
 import { Button, ButtonRow } from "@/components/ui/Button";
 import { Panes } from "@/components/ui/Grid";
 import { Group, Section, SplitGroup } from "@/components/ui/Group";
+import { Later } from "@/components/ui/Later";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { StatusMark } from "@/components/ui/StatusMark";
@@ -75,21 +76,23 @@ export function VerbList(): ReactNode {
           {regular}
           {stemChanging}
         </>
-        {irregular}
+        <Later>{irregular}</Later>
       </Panes>
-      <Section label={strings.verbs.guides}>
-        <SplitGroup>
-          {GUIDES.map((guide) => (
-            <Row
-              key={guide.id}
-              title={titleOf(guide)}
-              detail={guide.summary[language]}
-              status={guidesRead[guide.id] && <StatusMark icon="correct" label={strings.done} />}
-              onPress={() => router.navigate(`/learn/verbs/guide/${guide.id}`)}
-            />
-          ))}
-        </SplitGroup>
-      </Section>
+      <Later>
+        <Section label={strings.verbs.guides}>
+          <SplitGroup>
+            {GUIDES.map((guide) => (
+              <Row
+                key={guide.id}
+                title={titleOf(guide)}
+                detail={guide.summary[language]}
+                status={guidesRead[guide.id] && <StatusMark icon="correct" label={strings.done} />}
+                onPress={() => router.navigate(`/learn/verbs/guide/${guide.id}`)}
+              />
+            ))}
+          </SplitGroup>
+        </Section>
+      </Later>
     </Screen>
   );
 }
